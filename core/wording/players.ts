@@ -1,0 +1,77 @@
+import { getHoleStrokes } from '../scoring/strokes';
+import { getTeamValues, mapFourBall } from '../scoring/teams';
+import type { FourBall, RoundInput, Team } from '../scoring/types';
+import { formatCount, formatHoleList } from './numbers';
+
+const DEFAULT_LABEL_LENGTH = 14;
+const SURNAME_PREFIX_LENGTHS = [1, 2, 3];
+
+function truncateText(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('');
+}
+
+function buildLabel(name: string, suffix: string, maxLength: number): string {
+  const [firstName = name] = name.split(/\s+/);
+  if (suffix === '') return truncateText(firstName, maxLength);
+  return `${truncateText(firstName, maxLength - Array.from(suffix).length - 1)} ${suffix}`;
+}
+
+function getSurname(name: string): string {
+  return name.split(/\s+/).slice(1).at(-1) ?? '';
+}
+
+function isUniqueLabel(label: string, labels: FourBall<string>): boolean {
+  const foldText = (text: string): string => text.normalize().toLowerCase();
+  return labels.filter((other) => foldText(other) === foldText(label)).length === 1;
+}
+
+/**
+ * Four distinct labels of at most `maxLength` code points. A label is the first name; equal ones
+ * gain the start of the surname and, failing that, the player's position.
+ */
+export function getPlayerLabels(
+  players: FourBall<{ readonly name: string }>,
+  maxLength: number = DEFAULT_LABEL_LENGTH,
+): FourBall<string> {
+  let labels = mapFourBall(players, ({ name }) => buildLabel(name, '', maxLength));
+  const relabelDuplicates = (getSuffix: (name: string, position: number) => string): void => {
+    labels = mapFourBall(players, ({ name }, index) =>
+      isUniqueLabel(labels[index], labels)
+        ? labels[index]
+        : buildLabel(name, getSuffix(name, index + 1), maxLength),
+    );
+  };
+  for (const length of SURNAME_PREFIX_LENGTHS) {
+    relabelDuplicates((name) => truncateText(getSurname(name), length));
+  }
+  // Repeats because a position can collide with a typed name, such as "Tom 2".
+  while (labels.some((label) => !isUniqueLabel(label, labels))) {
+    relabelDuplicates((_name, position) => String(position));
+  }
+  return labels;
+}
+
+/** "Ann & Bob" for each team. */
+export function getTeamLabels(players: FourBall<{ readonly name: string }>): Record<Team, string> {
+  const labels = getPlayerLabels(players);
+  return { A: getTeamValues(labels, 'A').join(' & '), B: getTeamValues(labels, 'B').join(' & ') };
+}
+
+/** Where `allowance` falls: "2 strokes on hole 6", "1 stroke on holes 1–5, 7–18". */
+export function describeStrokeHoles(allowance: number, course: RoundInput['course']): string[] {
+  const strokes = course.holes.map(({ strokeIndex }) => getHoleStrokes(allowance, strokeIndex));
+  const strokeCounts = [...new Set(strokes)].filter((count) => count > 0).sort((a, b) => b - a);
+  return strokeCounts.map((strokeCount) => {
+    const holes = strokes.flatMap((count, index) => (count === strokeCount ? [index + 1] : []));
+    return `${formatCount(strokeCount, 'stroke')} on ${formatHoleList(holes)}`;
+  });
+}
+
+/** Who receives `strokes` on one hole: "Bob gets a stroke. Dee gets 2 strokes." */
+export function describeHoleStrokes(labels: FourBall<string>, strokes: FourBall<number>): string {
+  const sentences = mapFourBall(strokes, (count, playerIndex) => {
+    if (count === 0) return [];
+    return [`${labels[playerIndex]} gets ${count === 1 ? 'a stroke' : `${count} strokes`}.`];
+  }).flat();
+  return sentences.length > 0 ? sentences.join(' ') : 'Nobody gets a stroke.';
+}
