@@ -21,8 +21,7 @@ function isProxySetting(setting: string): boolean {
 
 const environmentSchema = z.object({
   DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//, 'DATABASE_URL must start with postgres:// or postgresql://.')
+    .url({ protocol: /^postgres(ql)?$/, error: 'DATABASE_URL must be a valid postgres:// URL.' })
     .optional(),
   PORT: z.coerce
     .number('PORT must be an integer from 0 to 65535.')

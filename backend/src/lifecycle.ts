@@ -2,6 +2,7 @@ import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { loadConfig, type Config } from './config';
 import { createLogger } from './logger';
+import { RateLimiter } from './middleware/rateLimiter';
 import { startServer } from './server';
 import type { LiveStore } from './store/liveStore';
 
@@ -45,11 +46,11 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
 export async function runServer({ openStore, createPages }: Entry): Promise<void> {
   const logger = createLogger();
   const config = await runOrExit('read the settings', loadConfig);
-  const { port, trustProxy } = config;
+  const rateLimiter = new RateLimiter(config.trustProxy);
   const store = await runOrExit('open the database', () => openStore(config, logger));
   const pages = await runOrExit('serve the app', () => createPages(config));
-  const server = await runOrExit(`use PORT ${port}`, () =>
-    startServer({ store, port, pages, trustProxy, logger }),
+  const server = await runOrExit(`use PORT ${config.port}`, () =>
+    startServer({ store, port: config.port, pages, rateLimiter, logger }),
   );
 
   const stopSignal = waitForStopSignal();

@@ -6,7 +6,6 @@ import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { createApp } from './app';
 import { silentLogger } from './logger';
-import type { ProxyTrust } from './middleware/clientAddress';
 import { RateLimiter } from './middleware/rateLimiter';
 import { acceptViewers } from './sockets/upgrade';
 import { ViewerHub } from './sockets/viewerHub';
@@ -25,8 +24,9 @@ export interface ServerOptions {
   port: number;
   /** Handles every request outside the API, such as `createWebBuildRouter(directory)`. */
   pages?: RequestHandler;
-  /** By default X-Forwarded-For is ignored. */
-  trustProxy?: ProxyTrust;
+  /** The default trusts no proxy. */
+  rateLimiter?: RateLimiter;
+  /** The default logs nothing. */
   logger?: Logger;
 }
 
@@ -38,8 +38,8 @@ export interface RunningServer {
 
 /** Serves the REST calls, the WebSocket and the pages on one port. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { store, port, pages, trustProxy, logger = silentLogger } = options;
-  const services = { store, logger, rateLimiter: new RateLimiter(trustProxy) };
+  const { store, port, pages, rateLimiter = new RateLimiter(), logger = silentLogger } = options;
+  const services = { store, logger, rateLimiter };
   const hub = new ViewerHub();
   const server = createServer(HTTP_TIMEOUTS, createApp(services, pages));
   acceptViewers(server, hub, services);

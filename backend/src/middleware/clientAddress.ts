@@ -15,6 +15,7 @@ export function parseProxyTrust(setting: string): ProxyTrust {
 export function getClientAddress(request: IncomingMessage, trustProxy?: ProxyTrust): string {
   const addressText = proxyAddress(request, trustProxy ?? []);
   if (!ipaddr.IPv6.isValid(addressText)) return addressText;
-  const address = ipaddr.process(addressText);
-  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+  const address = ipaddr.IPv6.parse(addressText);
+  if (address.isIPv4MappedAddress()) return address.toIPv4Address().toString();
+  return ipaddr.IPv6.networkAddressFromCIDR(`${addressText}/64`).toString();
 }
