@@ -1,9 +1,8 @@
-import { execSync } from 'node:child_process';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createClient } from './support/client';
 import { startDatabaseProxy } from './support/databaseProxy';
 import { queryDatabase } from './support/scratchDatabase';
-import { ROOT_DIRECTORY, spawnServer } from './support/serverProcess';
+import { buildServer, spawnServer } from './support/serverProcess';
 import { createSnapshot } from './support/snapshots';
 import { createTestDatabase, describeWithPostgres } from './support/stores';
 import { startTestServer } from './support/testServer';
@@ -18,9 +17,7 @@ function spawnEntry(nodeArguments: string[], settings: Settings) {
 }
 
 describe('the production build', () => {
-  beforeAll(() => {
-    execSync('npm run build --workspace backend', { cwd: ROOT_DIRECTORY, stdio: 'pipe' });
-  });
+  beforeAll(buildServer);
 
   function spawnBuild(settings: Settings) {
     return spawnEntry(['backend/dist/index.js'], { WEB_DIRECTORY: createWebBuild(), ...settings });

@@ -1,8 +1,12 @@
-import { spawn } from 'node:child_process';
+import { execSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
 
-export const ROOT_DIRECTORY = resolve(import.meta.dirname, '../../..');
+const ROOT_DIRECTORY = resolve(import.meta.dirname, '../../..');
+
+export function buildServer() {
+  execSync('npm run build --workspace backend', { cwd: ROOT_DIRECTORY, stdio: 'pipe' });
+}
 
 /** Runs Node with `nodeArguments` in the repository's root, by default on a free port. */
 export function spawnServer(nodeArguments: string[], settings: Record<string, string>) {
@@ -30,5 +34,5 @@ export function spawnServer(nodeArguments: string[], settings: Record<string, st
     return exit;
   }
 
-  return { pid: child.pid, exit, waitForPort, sendSignal };
+  return { pid: Number(child.pid), exit, waitForPort, sendSignal };
 }
