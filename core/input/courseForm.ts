@@ -14,6 +14,7 @@ export interface HoleInput {
 }
 
 export interface StrokeIndexError {
+  readonly type: 'repeated' | 'blank';
   readonly holes: readonly number[];
   readonly message: string;
 }
@@ -28,13 +29,13 @@ export function findStrokeIndexErrors(holes: readonly HoleInput[]): StrokeIndexE
     const sharingHoles = findHoles(strokeIndex);
     if (sharingHoles.length > 1) {
       const message = `Stroke index ${strokeIndex} is repeated on ${formatHoleList(sharingHoles)}.`;
-      errors.push({ holes: sharingHoles, message });
+      errors.push({ type: 'repeated', holes: sharingHoles, message });
     }
   }
   const blankHoles = findHoles(null);
   if (blankHoles.length > 0) {
     const message = `Stroke index is missing on ${formatHoleList(blankHoles)}.`;
-    errors.push({ holes: blankHoles, message });
+    errors.push({ type: 'blank', holes: blankHoles, message });
   }
   return errors;
 }
@@ -62,4 +63,17 @@ export function createCourseFormInput(course?: CourseDetails): CourseFormInput {
   if (course) return { name: course.name, holes: course.holes };
   const holes = Array.from({ length: HOLE_COUNT }, () => ({ par: DEFAULT_PAR, strokeIndex: null }));
   return { name: '', holes };
+}
+
+/**
+ * The hole to fill in after `hole`: the next blank or repeated one, wrapping round. A repeat on an
+ * incomplete card is a mistap, so the selection stays; on a complete card it is half of a swap.
+ */
+export function findNextHoleToFill(holes: readonly HoleInput[], hole: number): number {
+  const invalidHoles = findStrokeIndexErrors(holes)
+    .flatMap((error) => error.holes)
+    .sort((a, b) => a - b);
+  const isIncomplete = holes.some(({ strokeIndex }) => strokeIndex === null);
+  if (isIncomplete && invalidHoles.includes(hole)) return hole;
+  return invalidHoles.find((other) => other > hole) ?? invalidHoles[0] ?? hole;
 }

@@ -1,4 +1,4 @@
-import type { FourBall, PlayerIndex, Team } from './types';
+import type { FourBall, HoleWinner, PlayerIndex, Team } from './types';
 
 export const PLAYER_INDEXES: FourBall<PlayerIndex> = [0, 1, 2, 3];
 
@@ -23,6 +23,10 @@ export function getLeadingTeam(marginA: number): Team | null {
 
 export function getTrailingTeam(marginA: number): Team | null {
   return getLeadingTeam(-marginA);
+}
+
+export function getWinningTeam(winner: HoleWinner): Team | null {
+  return winner === 'halved' ? null : winner;
 }
 
 export function getTeamValues<T>(values: FourBall<T>, team: Team): [T, T] {

@@ -1,9 +1,10 @@
-import { getHoleStrokes } from '../scoring/strokes';
-import { getTeamValues, mapFourBall } from '../scoring/teams';
-import type { FourBall, RoundInput, Team } from '../scoring/types';
-import { formatCount, formatHoleList } from './numbers';
+import { getAllowances, getHoleStrokes } from '../scoring/strokes';
+import { getPlayerTeam, getTeamValues, mapFourBall } from '../scoring/teams';
+import type { FourBall, PlayerIndex, RoundInput, Team } from '../scoring/types';
+import { formatCount, formatHandicap, formatHoleList } from './numbers';
 
 const DEFAULT_LABEL_LENGTH = 14;
+const SCORECARD_LABEL_LENGTH = 7;
 const SURNAME_PREFIX_LENGTHS = [1, 2, 3];
 
 function truncateText(text: string, maxLength: number): string {
@@ -51,10 +52,22 @@ export function getPlayerLabels(
   return labels;
 }
 
+/** Labels that fit the narrow first column of a scorecard. */
+export function getScorecardLabels(players: FourBall<{ readonly name: string }>): FourBall<string> {
+  return getPlayerLabels(players, SCORECARD_LABEL_LENGTH);
+}
+
 /** "Ann & Bob" for each team. */
 export function getTeamLabels(players: FourBall<{ readonly name: string }>): Record<Team, string> {
   const labels = getPlayerLabels(players);
   return { A: getTeamValues(labels, 'A').join(' & '), B: getTeamValues(labels, 'B').join(' & ') };
+}
+
+/** "Team A · handicap 10 · 5 strokes". */
+export function describePlayer(players: RoundInput['players'], playerIndex: PlayerIndex): string {
+  const handicap = formatHandicap(players[playerIndex].courseHandicap);
+  const strokes = formatCount(getAllowances(players)[playerIndex], 'stroke');
+  return `Team ${getPlayerTeam(playerIndex)} · handicap ${handicap} · ${strokes}`;
 }
 
 /** Where `allowance` falls: "2 strokes on hole 6", "1 stroke on holes 1–5, 7–18". */

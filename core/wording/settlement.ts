@@ -6,6 +6,7 @@ import {
   type Bet,
   type RoundInput,
   type RoundScore,
+  type RoundStatus,
   type Team,
 } from '../scoring/types';
 import {
@@ -32,8 +33,9 @@ export interface LedgerLine {
 
 /** Every bet from one team's side. The amounts of `lines` add up to `total`. */
 export interface Ledger {
-  readonly team: Team;
+  readonly title: string;
   readonly lines: readonly LedgerLine[];
+  readonly totalLabel: string;
   readonly total: number;
 }
 
@@ -44,7 +46,15 @@ export interface ResultSummary {
   readonly outcome: string;
   /** "Cal pays Ann 50" for each pair of opponents, or "Nothing is owed". */
   readonly payments: readonly string[];
+  /** Explains a round with fewer than 18 holes. */
+  readonly note: string | null;
 }
+
+const LEVEL_OUTCOMES: Record<RoundStatus, string> = {
+  inProgress: 'In progress',
+  finished: 'All square',
+  abandoned: 'Abandoned',
+};
 
 function describeBet(round: RoundInput, bet: Bet): string {
   const holes = formatHoleRange(bet.startHole, bet.endHole);
@@ -61,7 +71,7 @@ function describeBet(round: RoundInput, bet: Bet): string {
 }
 
 /** The ledger is written for the winning team, so its total is the amount in the headline. */
-export function buildLedger(round: RoundInput, score: RoundScore): Ledger {
+export function buildLedger(round: Round, score: RoundScore): Ledger {
   const team = getLeadingTeam(score.settlement.A) ?? 'A';
   const lines = nameAllBets(score.bets).map((bet) => ({
     name: getFullBetName(bet),
@@ -69,14 +79,27 @@ export function buildLedger(round: RoundInput, score: RoundScore): Ledger {
     amount: getBetAmount(round, bet, team),
     flag: bet.kind === 'finalPress' ? describeFinalPressFlag(round, score) : null,
   }));
-  return { team, lines, total: score.settlement[team] };
+  return {
+    title: `Every bet, for each of Team ${team}`,
+    lines,
+    totalLabel: `Total for each of ${getTeamLabels(round.players)[team]}`,
+    total: score.settlement[team],
+  };
+}
+
+function describeIncompleteRound({ status, gross }: RoundInput): string | null {
+  const holes = formatCount(gross.length, 'hole');
+  if (status === 'inProgress') return `In progress after ${holes}: only decided bets are counted.`;
+  if (status === 'abandoned') return `Abandoned after ${holes}: no bet pays.`;
+  return gross.length < HOLE_COUNT ? `Finished after ${holes}: unfinished bets are halved.` : null;
 }
 
 export function summarizeResult(round: Round, score: RoundScore): ResultSummary {
   const team = getLeadingTeam(score.settlement.A);
+  const note = describeIncompleteRound(round);
   if (team === null) {
-    const outcome = round.status === 'abandoned' ? 'Abandoned' : 'All square';
-    return { winner: null, outcome, payments: ['Nothing is owed'] };
+    const outcome = LEVEL_OUTCOMES[round.status];
+    return { winner: null, outcome, payments: ['Nothing is owed'], note };
   }
   const amount = score.settlement[team];
   const labels = getPlayerLabels(round.players);
@@ -84,11 +107,12 @@ export function summarizeResult(round: Round, score: RoundScore): ResultSummary 
   const payers = getTeamValues(labels, getOpponent(team));
   return {
     winner: { team, label: getTeamLabels(round.players)[team] },
-    outcome: `win ${amount} each`,
+    outcome: `win ${amount} each${round.status === 'inProgress' ? ' so far' : ''}`,
     payments: [
       `${payers[0]} pays ${payees[0]} ${amount}`,
       `${payers[1]} pays ${payees[1]} ${amount}`,
     ],
+    note,
   };
 }
 
@@ -101,14 +125,6 @@ export function formatHeadline({ winner, outcome }: ResultSummary): string {
 export function describeTerms(terms: Pick<RoundInput, 'mode' | 'stake' | 'pressTrigger'>): string {
   const { mode, stake, pressTrigger } = terms;
   return `${MODE_NAMES[mode]} · ${stake} a match · auto-press at ${pressTrigger} down`;
-}
-
-/** Explains a round that ended before hole 18; `null` for any other round. */
-export function describeEarlyEnd({ status, gross }: RoundInput): string | null {
-  const holes = formatCount(gross.length, 'hole');
-  if (status === 'abandoned') return `Abandoned after ${holes}: no bet pays.`;
-  if (status === 'inProgress' || gross.length === HOLE_COUNT) return null;
-  return `Finished after ${holes}: unfinished bets are halved.`;
 }
 
 /** The open bets that a team leads, which finishing now would halve: "Match: A 4 up". */

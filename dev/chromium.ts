@@ -1,0 +1,13 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Launch options for the system's Chromium: `CHROMIUM_PATH`, or else the first one on `PATH`. */
+export function getChromiumOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    BROWSER_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');
+  return { executablePath, args: ['--disable-quic', '--disable-sync'] };
+}

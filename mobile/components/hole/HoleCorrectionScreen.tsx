@@ -1,0 +1,99 @@
+import {
+  correctHole,
+  describeCorrection,
+  describeCourseHole,
+  getCourseHole,
+  scoreRound,
+  type Round,
+} from '@backmarker/core';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useApp } from '../../lib/hooks/useApp';
+import { useExitGuard } from '../../lib/hooks/useExitGuard';
+import { useHoleDraft } from '../../lib/hooks/useHoleDraft';
+import { HoleStrip } from '../round/HoleStrip';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Header } from '../ui/Header';
+import { Screen } from '../ui/Screen';
+import { UnsavedChangesDialog } from '../ui/UnsavedChangesDialog';
+import { HoleSheet } from './HoleSheet';
+
+/** Another saved hole, or the screen that this one was opened from. */
+type Destination = number | 'exit';
+
+interface HoleCorrectionScreenProps {
+  round: Round;
+  /** A saved hole. */
+  hole: number;
+}
+
+export function HoleCorrectionScreen({ round, hole }: HoleCorrectionScreenProps): ReactElement {
+  const { rounds } = useApp();
+  const { gross, isChanged } = useHoleDraft(round, hole);
+  const [blockedDestination, setBlockedDestination] = useState<Destination | null>(null);
+  const exitScreen = useExitGuard(isChanged, () => setBlockedDestination('exit'));
+  const effect = isChanged
+    ? `If saved: ${describeCorrection(round, correctHole(round, hole, gross))}`
+    : 'This hole is saved. Change a score to correct it.';
+
+  function navigateTo(destination: Destination): void {
+    setBlockedDestination(null);
+    if (destination === 'exit') exitScreen();
+    else router.setParams({ hole: destination });
+  }
+
+  function saveCorrection(): void {
+    rounds.correctHole(round.id, hole);
+    navigateTo('exit');
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={`Hole ${hole}`}
+          subtitle={describeCourseHole(getCourseHole(round.course, hole))}
+        />
+      }
+      footer={
+        <AppText variant="captionBold" color="accent" numberOfLines={3} isCentered>
+          {effect}
+        </AppText>
+      }
+      actions={
+        <>
+          <Button
+            label="Previous"
+            isDisabled={hole === 1}
+            isRepeatable
+            onPress={() => (isChanged ? setBlockedDestination(hole - 1) : navigateTo(hole - 1))}
+          />
+          {isChanged ? (
+            <Button label="Save" variant="primary" onPress={saveCorrection} />
+          ) : (
+            <Button
+              label="Next"
+              variant="primary"
+              onPress={() => navigateTo(hole < round.gross.length ? hole + 1 : 'exit')}
+            />
+          )}
+        </>
+      }
+    >
+      <HoleStrip holes={scoreRound(round).holes} currentHole={hole} />
+      <HoleSheet round={round} hole={hole} />
+      {blockedDestination !== null && (
+        <UnsavedChangesDialog
+          message={`You changed hole ${hole}. ${effect}.`}
+          onSave={saveCorrection}
+          onKeepEditing={() => setBlockedDestination(null)}
+          onDiscard={() => {
+            rounds.discardDraft(round.id, hole);
+            navigateTo(blockedDestination);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import { describeHoleWinner, getWinningTeam, type HoleScore } from '@backmarker/core';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../lib/theme';
+import { AppText } from '../ui/AppText';
+import { LiveRegion } from '../ui/LiveRegion';
+import { Pill } from '../ui/Pill';
+
+export function HoleResult({ holeScore }: { holeScore: HoleScore }): ReactElement {
+  const { hole, teamBest, winner } = holeScore;
+  const result = describeHoleWinner(winner);
+  const announcement = `Hole ${hole}: A best net ${teamBest.A}, B best net ${teamBest.B}. ${result}`;
+  return (
+    <LiveRegion
+      accessible
+      role="status"
+      aria-label={announcement}
+      announcement={announcement}
+      style={styles.result}
+    >
+      <AppText variant="captionBold" color="teamA">{`A best net ${teamBest.A}`}</AppText>
+      <Pill text={result} team={getWinningTeam(winner)} />
+      <AppText variant="captionBold" color="teamB">{`B best net ${teamBest.B}`}</AppText>
+    </LiveRegion>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    rowGap: SPACING.xs,
+  },
+});

@@ -1,0 +1,83 @@
+import { formatToPar, LIMITS, type PlayerIndex } from '@backmarker/core';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../ui/AppText';
+import { Row, RowBody } from '../ui/Row';
+import { StepperButton } from './StepperButton';
+import { StrokeDots } from './StrokeDots';
+
+interface ScoreStepperProps {
+  playerIndex: PlayerIndex;
+  label: string;
+  par: number;
+  gross: number;
+  net: number;
+  strokeCount: number;
+  onStep: (playerIndex: PlayerIndex, step: -1 | 1) => void;
+}
+
+/** Memoized on primitive props, so that a tap renders one row rather than four. */
+export const ScoreStepper = memo(function ScoreStepper({
+  playerIndex,
+  label,
+  par,
+  gross,
+  net,
+  strokeCount,
+  onStep,
+}: ScoreStepperProps): ReactElement {
+  return (
+    <View role="group" aria-label={`${label}’s score`} style={styles.stepper}>
+      <RowBody>
+        <AppText variant="strong" maxFontSizeMultiplier={1.4}>
+          {label}
+        </AppText>
+        <Row style={styles.net}>
+          <AppText
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={1.4}
+          >{`net ${net}`}</AppText>
+          <StrokeDots playerLabel={label} strokeCount={strokeCount} size="large" />
+        </Row>
+      </RowBody>
+      <StepperButton
+        icon="remove"
+        label={`Decrease ${label}’s score`}
+        isDisabled={gross <= LIMITS.gross.min}
+        onPress={() => onStep(playerIndex, -1)}
+      />
+      <View
+        accessible
+        role="status"
+        aria-label={`${label}: ${gross}, net ${net}`}
+        style={styles.value}
+      >
+        <AppText variant="figure" maxFontSizeMultiplier={1.2} isCentered>
+          {gross}
+        </AppText>
+        <AppText
+          variant="caption"
+          color={gross < par ? 'won' : 'muted'}
+          maxFontSizeMultiplier={1.4}
+          isCentered
+        >
+          {formatToPar(gross - par)}
+        </AppText>
+      </View>
+      <StepperButton
+        icon="add"
+        label={`Increase ${label}’s score`}
+        isDisabled={gross >= LIMITS.gross.max}
+        onPress={() => onStep(playerIndex, 1)}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The rows share the spare height of a tall phone, and shrink to the buttons on a short one.
+  stepper: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, paddingVertical: 4 },
+  net: { gap: 6 },
+  value: { width: '18%' },
+});

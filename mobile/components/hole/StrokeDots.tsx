@@ -1,0 +1,38 @@
+import { formatCount } from '@backmarker/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyleHook } from '../../lib/theme';
+
+interface StrokeDotsProps {
+  playerLabel: string;
+  strokeCount: number;
+  size: 'small' | 'large';
+}
+
+export function StrokeDots({
+  playerLabel,
+  strokeCount,
+  size,
+}: StrokeDotsProps): ReactElement | null {
+  const styles = useStyles();
+  if (strokeCount === 0) return null;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${playerLabel} gets ${formatCount(strokeCount, 'stroke')}`}
+      style={styles.dots}
+    >
+      {Array.from({ length: strokeCount }, (_, index) => (
+        <View key={index} style={[styles.dot, styles[size]]} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  dots: { flexDirection: 'row', gap: 2 },
+  dot: { borderRadius: 5, backgroundColor: palette.accent },
+  small: { width: 5, height: 5 },
+  large: { width: 10, height: 10 },
+}));

@@ -1,0 +1,21 @@
+import dayjs from 'dayjs';
+
+export function getTimestamp(): string {
+  return dayjs().toISOString();
+}
+
+export function getAgeMs(timestamp: string): number {
+  return dayjs().diff(timestamp);
+}
+
+export function formatDate(timestamp: string): string {
+  return dayjs(timestamp).format('D MMM YYYY');
+}
+
+export function formatIsoDate(timestamp: string): string {
+  return dayjs(timestamp).format('YYYY-MM-DD');
+}
+
+export function formatTime(timestamp: string): string {
+  return dayjs(timestamp).format('HH:mm');
+}

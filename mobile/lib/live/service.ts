@@ -1,0 +1,38 @@
+import type { LiveEvent, LiveSnapshot } from '@backmarker/core';
+
+export interface LiveCredentials {
+  readonly groupCode: string;
+  readonly deviceId: string;
+}
+
+export interface SocketListener {
+  onOpen: () => void;
+  onEvent: (event: LiveEvent) => void;
+  onClose: () => void;
+}
+
+/** Each request rejects with `LiveRefusalError` when it must not be retried. */
+export interface LiveService {
+  putSnapshot: (credentials: LiveCredentials, snapshot: LiveSnapshot) => Promise<void>;
+  deleteSnapshot: (credentials: LiveCredentials, roundId: string) => Promise<void>;
+  /** Resolves to `null` when the round is unknown. */
+  getSnapshot: (credentials: LiveCredentials, roundId: string) => Promise<LiveSnapshot | null>;
+  listSnapshots: (credentials: LiveCredentials) => Promise<LiveSnapshot[]>;
+  /** Opens one socket. The returned function closes it, after which `listener` is not called. */
+  subscribeToGroup: (groupCode: string, listener: SocketListener) => () => void;
+  getWatchUrl: (groupCode: string, roundId: string) => string;
+}
+
+/** `message` is a sentence for the user. */
+export class LiveRefusalError extends Error {}
+
+/** The server asked for a pause of `retryAfterMs` before the next attempt. */
+export class LiveThrottledError extends Error {
+  constructor(readonly retryAfterMs: number) {
+    super(`live server asked for a retry after ${retryAfterMs} ms`);
+  }
+}
+
+export function getAppWatchUrl(groupCode: string, roundId: string): string {
+  return `backmarker://watch/${groupCode}/${roundId}`;
+}
