@@ -57,6 +57,13 @@ describeOnBothStores('ownership and deletion', (openStore) => {
     expect(statuses.sort()).toEqual([204, 403, 403, 403]);
   });
 
+  test('simultaneous uploads of different rounds each get their own outcome', async () => {
+    const store = await openStore();
+    await store.put(round, 'owner');
+    const uploads = [newer, createSnapshot()].map((snapshot) => store.put(snapshot, 'other'));
+    expect(await Promise.all(uploads)).toEqual(['forbidden', 'accepted']);
+  });
+
   test('the owner can delete a round', async () => {
     const api = await startApiWithRound();
     expect((await api.deleteRound(round)).status).toBe(204);

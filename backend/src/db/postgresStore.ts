@@ -2,20 +2,39 @@ import { LIVE_RETENTION_MS, type LiveSnapshot } from '@backmarker/core';
 import type { QueryResult } from 'pg';
 import { silentLogger } from '../logger';
 import { ChangeFeed } from '../store/changeFeed';
-import {
-  MAX_LISTED_ROUNDS,
-  StoreUnavailableError,
-  type LiveStore,
-  type RoundKey,
-  type WriteOutcome,
-} from '../store/liveStore';
+import { MAX_LISTED_ROUNDS, StoreUnavailableError, type LiveStore } from '../store/liveStore';
 import { startListener } from './listener';
 import { runMigrations } from './migrate';
 import { createPool } from './pool';
 import { STATEMENTS } from './statements';
+import { createUploadBatcher, type Upload } from './uploadBatcher';
 
 /** Keeps each DELETE within the statement timeout, however large the backlog. */
 export const ERASE_BATCH_SIZE = 500;
+
+interface RoundRow {
+  group_code: string;
+  round_id: string;
+  owner_hash: string;
+  updated_at_ms: number;
+  is_in_progress: boolean;
+  snapshot: LiveSnapshot;
+}
+
+function convertToRow({ snapshot, ownerHash }: Upload): RoundRow {
+  return {
+    group_code: snapshot.groupCode,
+    round_id: snapshot.roundId,
+    owner_hash: ownerHash,
+    updated_at_ms: Date.parse(snapshot.updatedAt),
+    is_in_progress: snapshot.status === 'inProgress',
+    snapshot,
+  };
+}
+
+function getExpiryDate(now: Date): Date {
+  return new Date(now.getTime() + LIVE_RETENTION_MS);
+}
 
 /** Migrates the database at `databaseUrl` and resolves once its changes are being received. */
 export async function openPostgresStore(
@@ -30,7 +49,7 @@ export async function openPostgresStore(
   async function runStatement(
     name: keyof typeof STATEMENTS,
     values: unknown[] = [],
-  ): Promise<QueryResult<{ snapshot: LiveSnapshot }>> {
+  ): Promise<QueryResult<RoundRow>> {
     try {
       return await pool.query({ name, text: STATEMENTS[name], values });
     } catch (cause) {
@@ -38,26 +57,20 @@ export async function openPostgresStore(
     }
   }
 
-  async function checkOwner(key: RoundKey, ownerHash: string): Promise<WriteOutcome> {
-    const result = await runStatement('selectOtherOwner', [key.groupCode, key.roundId, ownerHash]);
-    return result.rowCount === 0 ? 'accepted' : 'forbidden';
-  }
+  const storeUpload = createUploadBatcher(async (uploads) => {
+    const now = new Date();
+    const values = [JSON.stringify(uploads.map(convertToRow)), getExpiryDate(now), now];
+    const { rows } = await runStatement('upsertSnapshots', values);
+    return rows.map((row) => row.round_id);
+  });
 
   return {
     async put(snapshot, ownerHash) {
-      const now = new Date();
-      const { rowCount } = await runStatement('upsertSnapshot', [
-        snapshot.groupCode,
-        snapshot.roundId,
-        ownerHash,
-        Date.parse(snapshot.updatedAt),
-        getExpiryDate(now),
-        snapshot.status === 'inProgress',
-        JSON.stringify(snapshot),
-        now,
-      ]);
-      // An upload that changed no row is either stale or from another device.
-      return rowCount === 1 ? 'accepted' : checkOwner(snapshot, ownerHash);
+      if (await storeUpload({ snapshot, ownerHash })) return 'accepted';
+      // An upload that was not stored is either stale or from another device.
+      const values = [snapshot.groupCode, snapshot.roundId, ownerHash];
+      const { rowCount } = await runStatement('selectOtherOwner', values);
+      return rowCount === 0 ? 'accepted' : 'forbidden';
     },
 
     async get({ groupCode, roundId }) {
@@ -97,8 +110,4 @@ export async function openPostgresStore(
       await Promise.all([listener.close(), pool.end()]);
     },
   };
-}
-
-function getExpiryDate(now: Date): Date {
-  return new Date(now.getTime() + LIVE_RETENTION_MS);
 }

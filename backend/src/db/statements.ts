@@ -1,17 +1,21 @@
 /** Each statement is prepared once per connection, under its key. */
 export const STATEMENTS = {
-  upsertSnapshot: `
+  // ORDER BY makes concurrent batches lock their rows in the same order, so they cannot deadlock.
+  upsertSnapshots: `
     INSERT INTO live_rounds AS stored
       (group_code, round_id, owner_hash, updated_at_ms, expires_at, is_in_progress, snapshot)
-    VALUES ($1, $2, $3, $4, $5, $6, $7)
+    SELECT group_code, round_id, owner_hash, updated_at_ms, $2, is_in_progress, snapshot
+    FROM json_populate_recordset(NULL::live_rounds, $1)
+    ORDER BY round_id
     ON CONFLICT (group_code, round_id) DO UPDATE SET
       owner_hash = excluded.owner_hash,
       updated_at_ms = excluded.updated_at_ms,
       expires_at = excluded.expires_at,
       is_in_progress = excluded.is_in_progress,
       snapshot = excluded.snapshot
-    WHERE stored.expires_at <= $8
-      OR (stored.owner_hash = excluded.owner_hash AND stored.updated_at_ms < excluded.updated_at_ms)`,
+    WHERE stored.expires_at <= $3
+      OR (stored.owner_hash = excluded.owner_hash AND stored.updated_at_ms < excluded.updated_at_ms)
+    RETURNING round_id`,
 
   upsertTombstone: `
     INSERT INTO live_rounds AS stored (group_code, round_id, owner_hash, updated_at_ms, expires_at)
