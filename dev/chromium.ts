@@ -1,7 +1,15 @@
-import type { LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
 import which from 'which';
 
 const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const PHONE_CONTEXT_OPTIONS = {
+  viewport: { width: 390, height: 780 },
+  isMobile: true,
+  hasTouch: true,
+  colorScheme: 'dark',
+  timezoneId: 'Europe/London',
+} satisfies BrowserContextOptions;
 
 /** Launch options for the system's Chromium: `CHROMIUM_PATH`, or else the first one on `PATH`. */
 export function getChromiumOptions(): LaunchOptions {

@@ -1,8 +1,7 @@
 import { splitHalves, sumPar } from '../scoring/scorecard';
 import type { CourseHole, HoleWinner } from '../scoring/types';
 
-export const SCORECARD_LEGEND =
-  'A dot is a handicap stroke. Circles are under par and squares are over.';
+export const SCORECARD_LEGEND = 'Dot: a stroke · circle: under par · square: over par';
 
 /** `eagle` and `doubleBogey` include every score beyond them. */
 export type GrossClass = 'eagle' | 'birdie' | 'par' | 'bogey' | 'doubleBogey';

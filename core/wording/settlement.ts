@@ -121,10 +121,10 @@ export function formatHeadline({ winner, outcome }: ResultSummary): string {
   return winner ? `${winner.label} ${outcome}` : outcome;
 }
 
-/** "Halves + Match · 10 a match · auto-press at 2 down". */
+/** "Halves + Match · 10 a match · press at 2 down". */
 export function describeTerms(terms: Pick<RoundInput, 'mode' | 'stake' | 'pressTrigger'>): string {
   const { mode, stake, pressTrigger } = terms;
-  return `${MODE_NAMES[mode]} · ${stake} a match · auto-press at ${pressTrigger} down`;
+  return `${MODE_NAMES[mode]} · ${stake} a match · press at ${pressTrigger} down`;
 }
 
 /** The open bets that a team leads, which finishing now would halve: "Match: A 4 up". */

@@ -5,6 +5,7 @@ import { NewRoundButton } from '../../components/play/NewRoundButton';
 import { ResumeCard } from '../../components/play/ResumeCard';
 import { ShortcutCard } from '../../components/play/ShortcutCard';
 import { UnreadableRecordNotices } from '../../components/play/UnreadableRecordNotices';
+import { WelcomeCard } from '../../components/play/WelcomeCard';
 import { TabHeader } from '../../components/ui/Header';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
@@ -15,6 +16,7 @@ import { selectActiveRound } from '../../lib/stores/rounds';
 export default function PlayRoute(): ReactElement {
   const { rounds, players, courses } = useApp();
   const activeRound = useStore(rounds.store, selectActiveRound);
+  const hasRounds = useStore(rounds.store, ({ roundIds }) => roundIds.length > 0);
   const playerCount = useStore(players.store).length;
   const courseCount = useStore(courses.store).length;
 
@@ -25,6 +27,7 @@ export default function PlayRoute(): ReactElement {
     >
       <UnreadableRecordNotices />
       {activeRound && <ResumeCard round={activeRound} />}
+      {!hasRounds && <WelcomeCard />}
       <NewRoundButton activeRound={activeRound} />
       <SectionLabel title="Saved" />
       <Row>

@@ -15,6 +15,7 @@ import { HoleStrip } from '../round/HoleStrip';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { UnsavedChangesDialog } from '../ui/UnsavedChangesDialog';
 import { HoleSheet } from './HoleSheet';
@@ -33,9 +34,7 @@ export function HoleCorrectionScreen({ round, hole }: HoleCorrectionScreenProps)
   const { gross, isChanged } = useHoleDraft(round, hole);
   const [blockedDestination, setBlockedDestination] = useState<Destination | null>(null);
   const exitScreen = useExitGuard(isChanged, () => setBlockedDestination('exit'));
-  const effect = isChanged
-    ? `If saved: ${describeCorrection(round, correctHole(round, hole, gross))}`
-    : 'This hole is saved. Change a score to correct it.';
+  const effect = `If saved: ${describeCorrection(round, correctHole(round, hole, gross))}`;
 
   function navigateTo(destination: Destination): void {
     setBlockedDestination(null);
@@ -57,8 +56,8 @@ export function HoleCorrectionScreen({ round, hole }: HoleCorrectionScreenProps)
         />
       }
       footer={
-        <AppText variant="captionBold" color="accent" numberOfLines={3} isCentered>
-          {effect}
+        <AppText variant="captionBold" color="accent" maxFontSizeMultiplier={1.4} isCentered>
+          {isChanged ? 'Changed, but not saved yet.' : 'Saved hole. Change a score to correct it.'}
         </AppText>
       }
       actions={
@@ -83,6 +82,7 @@ export function HoleCorrectionScreen({ round, hole }: HoleCorrectionScreenProps)
     >
       <HoleStrip holes={scoreRound(round).holes} currentHole={hole} />
       <HoleSheet round={round} hole={hole} />
+      {isChanged && <Notice icon="create-outline" message={effect} />}
       {blockedDestination !== null && (
         <UnsavedChangesDialog
           message={`You changed hole ${hole}. ${effect}.`}

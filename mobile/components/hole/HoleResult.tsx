@@ -18,19 +18,25 @@ export function HoleResult({ holeScore }: { holeScore: HoleScore }): ReactElemen
       announcement={announcement}
       style={styles.result}
     >
-      <AppText variant="captionBold" color="teamA">{`A best net ${teamBest.A}`}</AppText>
+      <AppText
+        variant="captionBold"
+        color="teamA"
+        maxFontSizeMultiplier={1.4}
+        isFlexible
+      >{`A best net ${teamBest.A}`}</AppText>
       <Pill text={result} team={getWinningTeam(winner)} />
-      <AppText variant="captionBold" color="teamB">{`B best net ${teamBest.B}`}</AppText>
+      <AppText
+        variant="captionBold"
+        color="teamB"
+        maxFontSizeMultiplier={1.4}
+        isFlexible
+        style={styles.trailing}
+      >{`B best net ${teamBest.B}`}</AppText>
     </LiveRegion>
   );
 }
 
 const styles = StyleSheet.create({
-  result: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    rowGap: SPACING.xs,
-  },
+  result: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  trailing: { textAlign: 'right' },
 });

@@ -9,17 +9,12 @@ import {
   type Round,
 } from '@backmarker/core';
 import { Fragment, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useHoleDraft } from '../../lib/hooks/useHoleDraft';
-import { createStyleHook, SPACING } from '../../lib/theme';
 import { StatusLines } from '../round/StatusLines';
-import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { HoleResult } from './HoleResult';
 import { ScoreStepper } from './ScoreStepper';
-
-/** Depends on the window alone, so that the steppers never move when the status lines change. */
-const TEAM_CARD_HEIGHT_RATIO = 0.18;
+import { TeamCard } from './TeamCard';
 
 interface HoleSheetProps {
   round: Round;
@@ -28,8 +23,6 @@ interface HoleSheetProps {
 
 /** The steppers of `hole`, with a preview of its result and of the bets after it. */
 export function HoleSheet({ round, hole }: HoleSheetProps): ReactElement {
-  const styles = useStyles();
-  const minHeight = useWindowDimensions().height * TEAM_CARD_HEIGHT_RATIO;
   const { gross, stepScore } = useHoleDraft(round, hole);
   const { holeScore, score } = previewHole(round, hole, gross);
   const { par } = getCourseHole(round.course, hole);
@@ -39,12 +32,7 @@ export function HoleSheet({ round, hole }: HoleSheetProps): ReactElement {
   return (
     <>
       {TEAMS.map((team) => (
-        <Card
-          key={team}
-          role="group"
-          aria-label={`Team ${team}`}
-          style={[styles.team, styles[team], { minHeight }]}
-        >
+        <TeamCard key={team} team={team}>
           {TEAM_PLAYER_INDEXES[team].map((playerIndex, position) => (
             <Fragment key={playerIndex}>
               {position > 0 && <Divider />}
@@ -59,7 +47,7 @@ export function HoleSheet({ round, hole }: HoleSheetProps): ReactElement {
               />
             </Fragment>
           ))}
-        </Card>
+        </TeamCard>
       ))}
       <HoleResult holeScore={holeScore} />
       <StatusLines
@@ -75,9 +63,3 @@ export function HoleSheet({ round, hole }: HoleSheetProps): ReactElement {
     </>
   );
 }
-
-const useStyles = createStyleHook((palette) => ({
-  team: { gap: 0, paddingVertical: 0, paddingRight: SPACING.sm, borderLeftWidth: 4 },
-  A: { borderLeftColor: palette.teamA },
-  B: { borderLeftColor: palette.teamB },
-}));

@@ -6,6 +6,8 @@ import { Row, RowBody } from '../ui/Row';
 import { StepperButton } from './StepperButton';
 import { StrokeDots } from './StrokeDots';
 
+const MAX_FULL_SIZE_LABEL_LENGTH = 10;
+
 interface ScoreStepperProps {
   playerIndex: PlayerIndex;
   label: string;
@@ -29,7 +31,10 @@ export const ScoreStepper = memo(function ScoreStepper({
   return (
     <View role="group" aria-label={`${label}’s score`} style={styles.stepper}>
       <RowBody>
-        <AppText variant="strong" maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant={label.length > MAX_FULL_SIZE_LABEL_LENGTH ? 'captionBold' : 'strong'}
+          maxFontSizeMultiplier={1.4}
+        >
           {label}
         </AppText>
         <Row style={styles.net}>
@@ -79,5 +84,5 @@ const styles = StyleSheet.create({
   // The rows share the spare height of a tall phone, and shrink to the buttons on a short one.
   stepper: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, paddingVertical: 4 },
   net: { gap: 6 },
-  value: { width: '18%' },
+  value: { width: '17%' },
 });

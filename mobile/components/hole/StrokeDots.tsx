@@ -33,6 +33,6 @@ export function StrokeDots({
 const useStyles = createStyleHook((palette) => ({
   dots: { flexDirection: 'row', gap: 2 },
   dot: { borderRadius: 5, backgroundColor: palette.accent },
-  small: { width: 5, height: 5 },
+  small: { width: 4, height: 4 },
   large: { width: 10, height: 10 },
 }));

@@ -44,7 +44,7 @@ export function PlayerForm({ player, ...formProps }: PlayerFormProps): ReactElem
       />
       <SwitchRow
         label="Plus handicap"
-        description="For a player better than scratch: +2 counts as −2."
+        description="Better than scratch: +2 counts as −2."
         value={isPlusHandicap(handicap)}
         onChange={(isPlus) =>
           form.setValue('courseHandicap', setPlusHandicap(handicap, isPlus), { shouldDirty: true })

@@ -25,7 +25,7 @@ export function RoundMenu({ round }: { round: Round }): ReactElement {
       <IconButton icon="ellipsis-horizontal" label="Round menu" onPress={() => setDialog('menu')} />
       {dialog === 'menu' && (
         <Dialog
-          title={round.course.name}
+          title="This round"
           onClose={closeDialog}
           actions={<Button label="Close" onPress={closeDialog} />}
         >

@@ -1,6 +1,6 @@
 import { buildStatusLines, type BetStatus, type StatusItem } from '@backmarker/core';
 import { Fragment, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getTeamColor } from '../../lib/palette';
 import { SIZES, SPACING } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
@@ -16,23 +16,20 @@ interface StatusLinesProps {
   flag?: string | null;
 }
 
-/** Replaces spaces with no-break spaces, so that a line wraps only between bets. */
-function preventWrapping(text: string): string {
-  return text.replace(/([^,]) /g, '$1\u00A0');
-}
-
+/** Each bet is its own text node, so that a line wraps between bets rather than within one. */
 function Line({ items }: { items: readonly StatusItem[] }): ReactElement {
   return (
-    <AppText>
+    <View accessible style={styles.line}>
       {items.map(({ name, status, leader }, index) => (
-        <Fragment key={index}>
-          {`${index > 0 ? '; ' : ''}${preventWrapping(`${name}: `)}`}
+        <AppText key={index} style={styles.item}>
+          {`${name}: `}
           <AppText variant="bodyBold" color={getTeamColor(leader)}>
-            {preventWrapping(status)}
+            {status}
           </AppText>
-        </Fragment>
+          {index < items.length - 1 && '; '}
+        </AppText>
       ))}
-    </AppText>
+    </View>
   );
 }
 
@@ -82,6 +79,8 @@ export function StatusLines({
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap' },
+  item: { flexShrink: 1 },
   toggle: {
     justifyContent: 'center',
     minHeight: SIZES.minTouchTarget,

@@ -33,7 +33,7 @@ export function ResultCard({ round, score }: ResultCardProps): ReactElement {
         {outcome}
       </AppText>
       <AppText color="muted" isCentered>
-        {payments.join(' · ')}
+        {payments.join('\n')}
       </AppText>
       <PlayerFigures
         players={round.players}

@@ -14,7 +14,12 @@ export function Pill({ text, team }: PillProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.pill, team && styles[team]]}>
-      <AppText variant="captionBold" color={team ? 'onFill' : 'text'} isCentered>
+      <AppText
+        variant="captionBold"
+        color={team ? 'onFill' : 'text'}
+        maxFontSizeMultiplier={1.4}
+        isCentered
+      >
         {text}
       </AppText>
     </View>

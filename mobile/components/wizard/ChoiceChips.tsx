@@ -1,14 +1,14 @@
 import { getTeamLabels, MODE_NAMES } from '@backmarker/core';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '../../lib/hooks/useApp';
 import { findFourBall, WIZARD_STEPS, type WizardStep } from '../../lib/stores/wizard';
-import { createStyleHook, SIZES, SPACING } from '../../lib/theme';
+import { createStyleHook, RADIUS, SPACING } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Row';
-import { Touchable } from '../ui/Touchable';
 
-/** The choices of the steps before the current one. A chip leads back to its step. */
+/** The choices of the steps before the current one. */
 export function ChoiceChips(): ReactElement {
   const styles = useStyles();
   const { wizard, courses, players } = useApp();
@@ -25,16 +25,11 @@ export function ChoiceChips(): ReactElement {
   return (
     <Row style={styles.chips}>
       {WIZARD_STEPS.slice(0, WIZARD_STEPS.indexOf(step)).map((earlierStep) => (
-        <Touchable
-          key={earlierStep}
-          accessibilityHint={`Changes the ${earlierStep}`}
-          onPress={() => wizard.setState({ step: earlierStep })}
-          style={styles.chip}
-        >
+        <View key={earlierStep} style={styles.chip}>
           <AppText variant="caption" color="muted" numberOfLines={1}>
             {choices[earlierStep]}
           </AppText>
-        </Touchable>
+        </View>
       ))}
     </Row>
   );
@@ -44,11 +39,10 @@ const useStyles = createStyleHook((palette) => ({
   chips: { flexWrap: 'wrap', gap: 6 },
   chip: {
     flexShrink: 1,
-    justifyContent: 'center',
-    minHeight: SIZES.minTouchTarget,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
     borderWidth: 1,
     borderColor: palette.rule,
-    borderRadius: SIZES.minTouchTarget / 2,
+    borderRadius: RADIUS.card,
   },
 }));

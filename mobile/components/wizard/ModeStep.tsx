@@ -7,7 +7,7 @@ import { OptionItem } from '../ui/ListItem';
 const MODE_DESCRIPTIONS: Record<Mode, string> = {
   match: 'One bet over holes 1–18, with its presses.',
   halvesMatch:
-    'Three bets, each with its own presses: First Half (1–9), Second Half (10–18) and the Match (1–18).',
+    'Three bets, each with its own presses: First Half, Second Half and the whole Match.',
 };
 
 export function ModeStep(): ReactElement[] {

@@ -1,2 +1,2 @@
 /** The live server also serves the web build. */
-export const SERVER_URL: string = window.location.origin;
+export const SERVER_URL = window.location.origin;

@@ -1,8 +1,8 @@
 import { DAYLIGHT_PALETTE as palette } from '../palette';
-import { html, type Markup } from './html';
+import { html } from './html';
 
 /** Colour classes are named after their `ColorRole`. The print rules fit 37 bets on one page. */
-export const SCORECARD_STYLES: Markup = html`<style>
+export const SCORECARD_STYLES = html`<style>
   * { box-sizing: border-box; }
   body { max-width: 720px; margin: 0 auto; padding: 16px 10px; background: ${palette.background};
     color: ${palette.text}; font: 15px/1.4 system-ui, sans-serif; overflow-wrap: anywhere;
