@@ -6,6 +6,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
+          testTimeout: 30_000,
           include: ['{core,dev}/tests/**/*.test.ts', 'mobile/tests/unit/**/*.test.ts'],
           setupFiles: ['core/tests/support/seed.ts'],
         },

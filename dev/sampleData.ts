@@ -40,6 +40,13 @@ export function createSamplePlayers(
   }));
 }
 
+export const DEMO_SETTINGS = {
+  deviceId: createSampleId(200),
+  displayName: 'Ann',
+  groupCode: DEMO_GROUP_CODE,
+  liveSharing: true,
+};
+
 export const SAMPLE_PLAYERS = createSamplePlayers([4, 10, 12, 20]);
 
 export const SAMPLE_COURSE: Course = {

@@ -21,7 +21,7 @@ export async function createStorageEntries(data: StoredData): Promise<Map<string
   for (const course of data.courses ?? []) records.writeRecord('course', course.id, course);
   for (const round of data.rounds ?? []) repository.saveRecord({ round, drafts: {} });
   if (data.settings) (await openSettings(records, data.settings.deviceId)).setState(data.settings);
-  // The write queue drains in microtasks, which all run before the next timer.
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  // The first write lands at once. `status` is notified when the queue has drained.
+  if (entries.size > 0) await new Promise((resolve) => records.status.subscribe(resolve));
   return entries;
 }

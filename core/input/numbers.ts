@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import type { IntegerRange } from './limits';
 
+const FULL_WIDTH_CHARACTER = /[\uFF01-\uFF5E]/g;
+
 export function createIntegerSchema({ min, max }: IntegerRange): z.ZodInt {
   return z.int().min(min).max(max);
 }
@@ -8,7 +10,7 @@ export function createIntegerSchema({ min, max }: IntegerRange): z.ZodInt {
 /** Folds full-width digits, dash variants and spacing into the form `[+-]digits`. */
 function normalizeNumberText(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(FULL_WIDTH_CHARACTER, (character) => character.normalize('NFKC'))
     .trim()
     .replace(/^[\u2010-\u2015\u2212]/, '-')
     .replace(/^([+-])\s+/, '$1');

@@ -19,6 +19,9 @@ export const HEARTBEAT_INTERVAL_MS = 10_000;
 /** Halves + Match at trigger 1: a bet starts on every hole of each competition, plus the final press. */
 const MAX_BET_COUNT = 2 * HOLE_COUNT + 1;
 
+/** ISO 8601 allows any number of fractional digits, enough to overflow a NOTIFY payload. */
+const MAX_TIMESTAMP_LENGTH = '2000-01-01T00:00:00.000000000+00:00'.length;
+
 /** A round ID or device ID: any UUID-shaped string, normalized to lower case. */
 export const liveIdSchema = z.guid().toLowerCase();
 
@@ -49,7 +52,7 @@ export const liveSnapshotSchema = z.strictObject({
     )
     .max(MAX_BET_COUNT),
   status: z.enum(ROUND_STATUSES),
-  updatedAt: z.iso.datetime({ offset: true }),
+  updatedAt: z.iso.datetime({ offset: true }).max(MAX_TIMESTAMP_LENGTH),
 });
 
 export const liveEventSchema = z.discriminatedUnion('type', [

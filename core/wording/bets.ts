@@ -81,24 +81,26 @@ export function formatBetTally(bets: readonly BetStatus[]): string {
     .join(', ');
 }
 
-/** Why presses start on `startHole`, one sentence a team: "Team B is 2 down: Press 1 starts on 3". */
+/** Why each press that starts on `startHole` opened: "Team B is 2 down: Press 1 starts on 3". */
 export function describeNewPresses(
   round: RoundInput,
   score: RoundScore,
   startHole: number,
 ): string[] {
-  const presses = nameAllBets(score.bets).filter(
-    (bet) => bet.kind === 'autoPress' && bet.startHole === startHole,
-  );
   const verb = startHole > score.holes.length ? 'is' : 'went';
-  return TEAMS.flatMap((team) => {
-    const names = presses
-      .filter((press) => press.pressedBy === team)
-      .map((press) => qualifyPressName(round.mode, press.competition, press.name));
-    if (names.length === 0) return [];
-    const cause = `Team ${team} ${verb} ${round.pressTrigger} down`;
-    return `${cause}: ${names.join(' and ')} ${names.length > 1 ? 'start' : 'starts'} on ${startHole}`;
+  const bets = nameAllBets(score.bets);
+  return bets.flatMap((press, index) => {
+    const parentBet = bets[index - 1];
+    if (!parentBet || press.kind !== 'autoPress' || press.startHole !== startHole) return [];
+    const cause = `Team ${String(press.pressedBy)} ${verb} ${round.pressTrigger} down`;
+    return `${cause}${describeParentBet(round.mode, parentBet)}: ${press.name} starts on ${startHole}`;
   });
+}
+
+/** " in First Half Press 1"; empty for the main bet of a round that has no other competition. */
+function describeParentBet(mode: Mode, { competition, kind, name }: Named<BetStatus>): string {
+  if (kind === 'main') return mode === 'match' ? '' : ` in ${name}`;
+  return ` in ${qualifyPressName(mode, competition, name)}`;
 }
 
 export function describeFinalPressFlag(round: RoundInput, score: RoundScore): string | null {

@@ -2,7 +2,7 @@ import type { KeyValueStorage } from '../../mobile/lib/services';
 import {
   createSampleId,
   createSampleRound,
-  DEMO_GROUP_CODE,
+  DEMO_SETTINGS,
   SAMPLE_COURSE,
   SAMPLE_PLAYERS,
 } from '../sampleData';
@@ -21,12 +21,7 @@ const DEMO_DATA: StoredData = {
     }),
     createSampleRound('BHAHHAHHHBAAHBH', { id: createSampleId(102), mode: 'halvesMatch' }),
   ],
-  settings: {
-    deviceId: createSampleId(200),
-    displayName: 'Ann',
-    groupCode: DEMO_GROUP_CODE,
-    liveSharing: true,
-  },
+  settings: DEMO_SETTINGS,
 };
 
 /** Seeds sample data on first use. The key prefix keeps it apart from `npm run dev`'s data. */

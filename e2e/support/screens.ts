@@ -4,6 +4,7 @@ import {
   createSamplePlayers,
   createSampleRound,
   DEMO_GROUP_CODE,
+  DEMO_SETTINGS,
   SAMPLE_COURSE,
   SAMPLE_PLAYERS,
 } from '../../dev/sampleData';
@@ -84,12 +85,7 @@ async function visitWizard(device: Device, visit: Visitor) {
 }
 
 async function visitRoundInProgress(device: Device, { results, setup }: Scenario, visit: Visitor) {
-  const settings = {
-    deviceId: createSampleId(200),
-    displayName: setup.players[0].name,
-    groupCode: DEMO_GROUP_CODE,
-    liveSharing: true,
-  };
+  const settings = { ...DEMO_SETTINGS, displayName: setup.players[0].name };
   await device.openRound(createSampleRound(results.slice(0, 11), setup), { settings });
   await device.page.getByRole('button', { name: 'Decrease' }).nth(1).tap();
   await device.expectText(/^Live$/);

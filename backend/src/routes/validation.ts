@@ -9,11 +9,7 @@ import type { z } from 'zod';
 import { HttpError } from '../httpError';
 import type { RoundKey } from '../store/liveStore';
 
-// ISO 8601 allows any number of fractional digits, enough to overflow a NOTIFY payload.
-const timestampSchema = liveSnapshotSchema.shape.updatedAt.max(
-  '2000-01-01T00:00:00.000000000+00:00'.length,
-);
-const uploadSchema = liveSnapshotSchema.extend({ updatedAt: timestampSchema });
+const optionalTimestampSchema = liveSnapshotSchema.shape.updatedAt.optional();
 const optionalGroupCodeSchema = groupCodeSchema.optional();
 const optionalIdSchema = liveIdSchema.optional();
 
@@ -65,7 +61,7 @@ export function parseDeviceId(request: Request): string {
 export function parseUpload(request: Request): LiveSnapshot {
   const { groupCode, roundId } = parseRoundKey(request);
   const deviceId = parseDeviceId(request);
-  const snapshot = parseInput(uploadSchema, request.body, 'JSON body');
+  const snapshot = parseInput(liveSnapshotSchema, request.body, 'JSON body');
   assertAgreement(groupCode, snapshot.groupCode, 'path and the body’s groupCode');
   assertAgreement(roundId, snapshot.roundId, 'path and the body’s roundId');
   assertAgreement(
@@ -78,6 +74,6 @@ export function parseUpload(request: Request): LiveSnapshot {
 
 /** The X-Updated-At header of a DELETE in epoch milliseconds, or 0 without one. */
 export function parseUpdatedAtMs(request: Request): number {
-  const updatedAt = parseHeader(timestampSchema.optional(), request, 'X-Updated-At');
+  const updatedAt = parseHeader(optionalTimestampSchema, request, 'X-Updated-At');
   return updatedAt === undefined ? 0 : Date.parse(updatedAt);
 }

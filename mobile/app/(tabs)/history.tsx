@@ -1,14 +1,12 @@
 import { formatCount } from '@backmarker/core';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { EmptyState, LoadingState } from '../../components/ui/EmptyState';
+import { HistoryList } from '../../components/history/HistoryList';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { TabHeader } from '../../components/ui/Header';
 import { Screen } from '../../components/ui/Screen';
 import { useApp } from '../../lib/hooks/useApp';
 import { selectActiveRound } from '../../lib/stores/rounds';
-
-// Only this list needs the gesture and animation libraries, so start-up does not load them.
-const HistoryList = lazy(() => import('../../components/history/HistoryList'));
 
 export default function HistoryRoute(): ReactElement {
   const { store } = useApp().rounds;
@@ -33,9 +31,8 @@ export default function HistoryRoute(): ReactElement {
         title="History"
         subtitle={`${formatCount(pastRoundIds.length, 'round')} · swipe left to delete`}
       />
-      <Suspense fallback={<LoadingState />}>
-        <HistoryList roundIds={pastRoundIds} />
-      </Suspense>
+
+      <HistoryList roundIds={pastRoundIds} />
     </>
   );
 }

@@ -12,7 +12,7 @@ function renderRow({ item: roundId }: ListRenderItemInfo<string>): ReactElement 
   );
 }
 
-export default function HistoryList({ roundIds }: { roundIds: readonly string[] }): ReactElement {
+export function HistoryList({ roundIds }: { roundIds: readonly string[] }): ReactElement {
   return (
     <GestureHandlerRootView>
       <FlatList

@@ -44,14 +44,14 @@ export function StatusLines({
   const isExpandable = lines.some((line) => line.condensedItems.length < line.items.length);
   return (
     <Card role="group" aria-label="Status of the bets">
-      {pressNotes.map((note) => (
-        <Fragment key={note}>
-          <AppText variant="bodyBold" color="accent">
-            {note}
+      {pressNotes.length > 0 && (
+        <>
+          <AppText variant="captionBold" color="accent">
+            {pressNotes.join('\n')}
           </AppText>
           <Divider />
-        </Fragment>
-      ))}
+        </>
+      )}
       {lines.map((line, index) => (
         <Fragment key={line.competition}>
           {index > 0 && <Divider />}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { SPACING, usePalette } from '../../lib/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Row, RowBody } from './Row';
+import { Row } from './Row';
 
 interface SwitchRowProps {
   label: string;
@@ -12,17 +12,23 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void;
 }
 
+/** The text toggles the switch too, which makes the whole row its tap target. */
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps): ReactElement {
   const palette = usePalette();
   return (
     <Card>
       <Row>
-        <RowBody>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onChange(!value)}
+          style={styles.label}
+        >
           <AppText variant="strong">{label}</AppText>
           <AppText variant="caption" color="muted">
             {description}
           </AppText>
-        </RowBody>
+        </Pressable>
         <Switch
           aria-label={label}
           value={value}
@@ -37,3 +43,5 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ label: { flex: 1, gap: 2 } });

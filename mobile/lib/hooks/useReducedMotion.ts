@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Reanimated has this hook too, but importing it would add the library to a link's download. */
+/** Unlike Reanimated's hook of this name, it follows a change of the setting while the app runs. */
 export function useReducedMotion(): boolean {
   const [isReduced, setIsReduced] = useState(false);
   useEffect(() => {

@@ -16,6 +16,14 @@ const THROTTLED_STATUSES: number[] = [
 ];
 const NOT_FOUND_STATUS: number = HttpStatusCode.NotFound;
 
+interface RequestConfig {
+  method?: Method;
+  /** Relative to the group's path. */
+  url?: string;
+  headers?: Record<string, string>;
+  data?: LiveSnapshot;
+}
+
 const errorBodySchema = z.object({ error: z.string() });
 
 /** Throws unless the status is `expectedStatus`: a Wi-Fi login page answers anything with 200. */
@@ -61,38 +69,40 @@ export function createLiveClient(serverUrl: string): LiveService {
   const baseUrl = serverUrl.trim().replace(/\/+$/, '');
 
   async function sendRequest(
-    method: Method,
     { groupCode, deviceId }: LiveCredentials,
-    roundId?: string,
-    data?: unknown,
+    { headers, ...config }: RequestConfig = {},
   ): Promise<AxiosResponse<unknown>> {
     if (!baseUrl) throw new LiveRefusalError('This copy of Backmarker has no server address.');
     return axios({
-      method,
-      url: `${baseUrl}/live/${groupCode}${roundId ? `/${roundId}` : ''}`,
-      headers: { 'X-Device-Id': deviceId, 'X-Group-Code': groupCode },
-      data,
+      baseURL: `${baseUrl}/live/${groupCode}`,
+      headers: { 'X-Device-Id': deviceId, 'X-Group-Code': groupCode, ...headers },
       timeout: REQUEST_TIMEOUT_MS,
       validateStatus: null,
+      ...config,
     });
   }
 
+  async function sendWrite(
+    { groupCode, ownerDeviceId, roundId }: LiveSnapshot,
+    config: RequestConfig,
+  ): Promise<void> {
+    const credentials = { groupCode, deviceId: ownerDeviceId };
+    const response = await sendRequest(credentials, { url: roundId, ...config });
+    assertStatus(response, HttpStatusCode.NoContent);
+  }
+
   return {
-    putSnapshot: async (credentials, snapshot) => {
-      const response = await sendRequest('PUT', credentials, snapshot.roundId, snapshot);
-      assertStatus(response, HttpStatusCode.NoContent);
-    },
-    deleteSnapshot: async (credentials, roundId) => {
-      assertStatus(await sendRequest('DELETE', credentials, roundId), HttpStatusCode.NoContent);
-    },
+    putSnapshot: (snapshot) => sendWrite(snapshot, { method: 'PUT', data: snapshot }),
+    deleteSnapshot: (snapshot) =>
+      sendWrite(snapshot, { method: 'DELETE', headers: { 'X-Updated-At': snapshot.updatedAt } }),
     getSnapshot: async (credentials, roundId) => {
-      const response = await sendRequest('GET', credentials, roundId);
+      const response = await sendRequest(credentials, { url: roundId });
       if (response.status === NOT_FOUND_STATUS) return null;
       assertStatus(response, HttpStatusCode.Ok);
       return liveSnapshotSchema.parse(response.data);
     },
     listSnapshots: async (credentials) => {
-      const response = await sendRequest('GET', credentials);
+      const response = await sendRequest(credentials);
       assertStatus(response, HttpStatusCode.Ok);
       return z.array(liveSnapshotSchema).parse(response.data);
     },

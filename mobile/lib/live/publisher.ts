@@ -9,7 +9,7 @@ import { getAgeMs } from '../dates';
 import type { RoundsState } from '../stores/roundRepository';
 import { selectActiveRound, selectNewestRound, type RoundListener } from '../stores/rounds';
 import { selectSharedGroupCode, type GroupSettings } from '../stores/settings';
-import { findUpload, type UploadQueue } from './uploadQueue';
+import { findUpload, type UploadQueue, type UploadsState } from './uploadQueue';
 
 /** Decides which rounds are on the server. The upload queue decides when requests are sent. */
 export interface Publisher extends RoundListener {
@@ -23,8 +23,9 @@ function isExpired(timestamp: string | null): boolean {
 }
 
 /** The server ignores an `updatedAt` that is not newer, so it rises even if the clock goes back. */
-function getNextUpdatedAt(previous: LiveSnapshot | undefined): string {
-  const minTimeMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
+function getNextUpdatedAt(state: UploadsState, roundId: string): string {
+  const previous = findUpload(state, roundId)?.snapshot ?? state.withdrawn;
+  const minTimeMs = previous?.roundId === roundId ? Date.parse(previous.updatedAt) + 1 : 0;
   return new Date(Math.max(Date.now(), minTimeMs)).toISOString();
 }
 
@@ -55,7 +56,7 @@ export function createPublisher(
         groupCode,
         ownerDeviceId: deviceId,
         ownerName: displayName,
-        updatedAt: getNextUpdatedAt(previous),
+        updatedAt: getNextUpdatedAt(queue.store.getState(), round.id),
       }),
     );
   }

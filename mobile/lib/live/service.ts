@@ -13,8 +13,9 @@ export interface SocketListener {
 
 /** Each request rejects with `LiveRefusalError` when it must not be retried. */
 export interface LiveService {
-  putSnapshot: (credentials: LiveCredentials, snapshot: LiveSnapshot) => Promise<void>;
-  deleteSnapshot: (credentials: LiveCredentials, roundId: string) => Promise<void>;
+  putSnapshot: (snapshot: LiveSnapshot) => Promise<void>;
+  /** Also cancels `snapshot`, should its upload still be on the way to the server. */
+  deleteSnapshot: (snapshot: LiveSnapshot) => Promise<void>;
   /** Resolves to `null` when the round is unknown. */
   getSnapshot: (credentials: LiveCredentials, roundId: string) => Promise<LiveSnapshot | null>;
   listSnapshots: (credentials: LiveCredentials) => Promise<LiveSnapshot[]>;

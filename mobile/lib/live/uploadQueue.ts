@@ -5,7 +5,7 @@ import { getTimestamp } from '../dates';
 import type { RecordStorage } from '../storage/records';
 import { openSingleton } from '../storage/singleton';
 import { getBackoffMs, getRetryAfterMs } from './backoff';
-import { LiveRefusalError, type LiveCredentials, type LiveService } from './service';
+import { LiveRefusalError, type LiveService } from './service';
 
 const uploadSchema = z.object({
   /** The latest snapshot of a round. Its `groupCode` is the group that the round is published to. */
@@ -17,6 +17,8 @@ const uploadSchema = z.object({
 
 const uploadsSchema = z.object({
   uploads: z.array(uploadSchema),
+  /** The last round withdrawn in progress. If it is shared again, `updatedAt` must keep rising. */
+  withdrawn: liveSnapshotSchema.pick({ roundId: true, updatedAt: true }).nullable(),
   /** The server's last refusal, until Settings has shown it. */
   refusal: z.string().nullable(),
 });
@@ -39,16 +41,13 @@ export function findUpload({ uploads }: UploadsState, roundId: string): Upload |
   return uploads.find((upload) => upload.snapshot.roundId === roundId);
 }
 
-function getCredentials({ groupCode, ownerDeviceId }: LiveSnapshot): LiveCredentials {
-  return { groupCode, deviceId: ownerDeviceId };
-}
-
 export async function openUploadQueue(
   records: RecordStorage,
   live: LiveService,
 ): Promise<UploadQueue> {
   const store = await openSingleton<UploadsState>(records, 'uploads', uploadsSchema, {
     uploads: [],
+    withdrawn: null,
     refusal: null,
   });
   // Requests run one at a time, so a DELETE can neither overtake nor be overtaken by an upload.
@@ -74,7 +73,7 @@ export async function openUploadQueue(
   async function uploadSnapshot(snapshot: LiveSnapshot): Promise<void> {
     if (!isQueued(snapshot)) return;
     try {
-      await live.putSnapshot(getCredentials(snapshot), snapshot);
+      await live.putSnapshot(snapshot);
       failureCount = 0;
       if (isQueued(snapshot)) setUpload(snapshot, 'uploaded');
     } catch (error) {
@@ -112,9 +111,11 @@ export async function openUploadQueue(
   function withdrawRound(roundId: string): void {
     const upload = findUpload(store.getState(), roundId);
     if (!upload) return;
+    const { status, updatedAt } = upload.snapshot;
+    if (status === 'inProgress') store.setState({ withdrawn: { roundId, updatedAt } });
     removeUpload(roundId);
     lastRequest = lastRequest
-      .then(() => live.deleteSnapshot(getCredentials(upload.snapshot), roundId))
+      .then(() => live.deleteSnapshot(upload.snapshot))
       // Not retried: with sharing off the app sends nothing, and the server's copy expires anyway.
       .catch(() => undefined);
   }

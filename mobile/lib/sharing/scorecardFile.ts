@@ -16,6 +16,7 @@ import {
   scoreRound,
   summarizeResult,
   type Ledger,
+  type LedgerLine,
   type PlayerIndex,
   type Round,
   type RoundScore,
@@ -33,6 +34,9 @@ import { SCORECARD_STYLES } from './scorecardStyles';
 const MAX_FILE_STEM_LENGTH = 50;
 /** Path separators and every other reserved character are ASCII punctuation. */
 const ASCII_PUNCTUATION_OR_SPACE = /[\s!-/:-@[-`{-~]+/;
+
+/** A card with more bets is printed in smaller type, to stay on one page. */
+const MAX_FULL_SIZE_BET_COUNT = 12;
 
 function getFileName({ course, startedAt }: Round): string {
   const stem = Array.from(course.name).slice(0, MAX_FILE_STEM_LENGTH).join('');
@@ -85,36 +89,35 @@ function renderHalf(round: Round, { label, holes, par, totals }: ScorecardSectio
   </table></div>`;
 }
 
-function renderPlayers(round: Round, score: RoundScore, { halves, total }: Scorecard): Markup {
-  const sections = [...halves, total];
-  const headings = ['Player', ...sections.map(({ label }) => label), 'To par', 'Amount'];
-  const rows = PLAYER_INDEXES.map((index) => {
-    const { name } = round.players[index];
-    const team = getPlayerTeam(index);
-    const details = describePlayer(round.players, index);
-    return html`<tr>
-      <th scope="row" class="${getTeamColor(team)}">${name}<small class="muted">${details}</small></th>
-      ${sections.map(({ totals }) => html`<td>${totals?.[index].gross ?? '–'}</td>`)}
-      <td>${total.totals ? formatToPar(total.totals[index].toPar) : '–'}</td>
-      <td>${renderAmount(score.settlement[team])}</td>
-    </tr>`;
+function renderLine({ name, detail, amount, flag }: LedgerLine): Markup {
+  return html`<li>
+    <span><b>${name}</b> <small class="muted">${detail}</small> <small class="lost">${flag}</small></span>
+    ${renderAmount(amount)}
+  </li>`;
+}
+
+function renderPlayers(round: Round, score: RoundScore, { total }: Scorecard): Markup {
+  const items = PLAYER_INDEXES.map((index) => {
+    const playerTotal = total.totals?.[index];
+    const gross = playerTotal
+      ? ` · gross ${playerTotal.gross} (${formatToPar(playerTotal.toPar)})`
+      : '';
+    return renderLine({
+      name: round.players[index].name + gross,
+      detail: describePlayer(round.players, index),
+      amount: score.settlement[getPlayerTeam(index)],
+      flag: null,
+    });
   });
-  return html`<div class="card"><table class="players">
-    <tr class="accent">${headings.map((heading) => html`<th scope="col">${heading}</th>`)}</tr>
-    ${rows}
-  </table></div>`;
+  return html`<h2>Totals and settlement</h2><ul class="card" aria-label="Players">${items}</ul>`;
 }
 
 function renderLedger({ title, lines, totalLabel, total }: Ledger): Markup {
-  const items = lines.map(({ name, detail, amount, flag }) => {
-    const flagNote = flag ? html`<small class="lost">${flag}</small>` : null;
-    return html`<li>
-      <span><b>${name}</b><small class="muted">${detail}</small>${flagNote}</span>
-      ${renderAmount(amount)}
-    </li>`;
-  });
   return html`<h2>${title}</h2>
-    <ul class="card">${items}<li><b>${totalLabel}</b>${renderAmount(total)}</li></ul>`;
+    <ul class="card" aria-label="Bets">
+      ${lines.map(renderLine)}
+      <li><b>${totalLabel}</b>${renderAmount(total)}</li>
+    </ul>`;
 }
 
 /** A self-contained page: no script and no outside request. */
@@ -122,6 +125,7 @@ export function createScorecardFile(round: Round): HtmlFile {
   const score = scoreRound(round);
   const scorecard = buildScorecard(round, score);
   const result = summarizeResult(round, score);
+  const ledger = buildLedger(round, score);
   const date = formatDate(round.startedAt);
   const page = html`<!doctype html>
     <html lang="en">
@@ -131,7 +135,7 @@ export function createScorecardFile(round: Round): HtmlFile {
         <title>${round.course.name} · ${date}</title>
         ${SCORECARD_STYLES}
       </head>
-      <body>
+      <body class="${ledger.lines.length > MAX_FULL_SIZE_BET_COUNT ? 'dense' : ''}">
         <header>
           <h1>${round.course.name}</h1>
           <p class="muted">${date} · ${describeTerms(round)}</p>
@@ -145,8 +149,8 @@ export function createScorecardFile(round: Round): HtmlFile {
           <h2>Scorecard</h2>
           <div class="halves">${scorecard.halves.map((half) => renderHalf(round, half))}</div>
           <small class="muted">${SCORECARD_LEGEND}</small>
-          <h2>Totals and settlement</h2>
-          ${renderPlayers(round, score, scorecard)} ${renderLedger(buildLedger(round, score))}
+          ${renderPlayers(round, score, scorecard)}
+          ${renderLedger(ledger)}
         </main>
         <footer class="muted"><small>Scored with Backmarker</small></footer>
       </body>

@@ -16,13 +16,12 @@ export const SCORECARD_STYLES = html`<style>
   .card { margin-bottom: 0.6em; padding: 0.4em 0.5em; border: 1px solid ${palette.rule};
     border-radius: 12px; background: ${palette.card}; }
   .result { padding: 0.8em; border-color: ${palette.accent}; }
-  table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 0.87em; }
+  table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: min(0.87em, 3.5vw); }
   th, td { position: relative; padding: 0.4em 0; text-align: center; white-space: nowrap; }
   tr + tr { border-top: 1px solid ${palette.rule}; }
-  th:first-child { width: 4.4em; text-align: left; white-space: normal; }
-  .players th:first-child { width: 34%; }
-  .players th:last-child { width: 4.4em; }
-  .strokes { position: absolute; top: -0.35em; right: 0; color: ${palette.accent}; }
+  th:first-child { width: 4.8em; text-align: left; white-space: normal; }
+  .strokes { position: absolute; top: -0.35em; right: 1px; letter-spacing: -0.15em;
+    color: ${palette.accent}; }
   .gross { display: inline-block; width: 1.7em; border: 1px solid transparent; line-height: 1.55em; }
   .birdie, .eagle { border-color: ${palette.won}; border-radius: 50%; color: ${palette.won}; }
   .bogey, .doubleBogey { border-color: ${palette.outline}; }
@@ -40,8 +39,11 @@ export const SCORECARD_STYLES = html`<style>
   .lost { color: ${palette.lost}; }
   @page { margin: 10mm; }
   @media print {
-    body { max-width: none; padding: 0; background: none; font-size: 10.5px; line-height: 1.25; }
+    body { max-width: none; padding: 0; background: none; font-size: 13px; line-height: 1.2; }
+    body.dense { font-size: 9.5px; }
     .halves { display: flex; gap: 0.6em; }
-    ul { columns: 3; column-gap: 2em; }
+    li { padding: 0.15em 0.2em; }
+    .dense li { padding: 0 0.2em; line-height: 1.15; }
+    li small { display: inline; margin-left: 0.5em; font-size: 0.95em; }
   }
 </style>`;

@@ -1,0 +1,19 @@
+import { createRequire } from 'node:module';
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/native/**/*.test.tsx'],
+    // Under the `browser` export condition, uuid resolves to an ES module that Jest cannot load.
+    moduleNameMapper: { '^uuid$': createRequire(import.meta.url).resolve('uuid') },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/native/support/setup.ts'],
+  };
+}
+
+export default {
+  projects: ['ios', 'android'].map(createProject),
+  // The first test of a cold run also waits for Babel to transform every route.
+  testTimeout: 240_000,
+};
