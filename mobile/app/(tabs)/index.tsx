@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { NewRoundButton } from '../../components/play/NewRoundButton';
 import { ResumeCard } from '../../components/play/ResumeCard';
@@ -15,7 +15,8 @@ import { selectActiveRound } from '../../lib/stores/rounds';
 
 export default function PlayRoute(): ReactElement {
   const { rounds, players, courses } = useApp();
-  const activeRound = useStore(rounds.store, selectActiveRound);
+  // Deferred, because this screen stays mounted under hole entry and must not delay its taps.
+  const activeRound = useDeferredValue(useStore(rounds.store, selectActiveRound));
   const hasRounds = useStore(rounds.store, ({ roundIds }) => roundIds.length > 0);
   const playerCount = useStore(players.store).length;
   const courseCount = useStore(courses.store).length;

@@ -1,6 +1,4 @@
 import {
-  describeFinalPressFlag,
-  describeNewPresses,
   getCourseHole,
   getPlayerLabels,
   previewHole,
@@ -8,11 +6,10 @@ import {
   TEAMS,
   type Round,
 } from '@backmarker/core';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useDeferredValue, type ReactElement } from 'react';
 import { useHoleDraft } from '../../lib/hooks/useHoleDraft';
-import { StatusLines } from '../round/StatusLines';
 import { Divider } from '../ui/Divider';
-import { HoleResult } from './HoleResult';
+import { HoleOutcome } from './HoleOutcome';
 import { ScoreStepper } from './ScoreStepper';
 import { TeamCard } from './TeamCard';
 
@@ -24,10 +21,12 @@ interface HoleSheetProps {
 /** The steppers of `hole`, with a preview of its result and of the bets after it. */
 export function HoleSheet({ round, hole }: HoleSheetProps): ReactElement {
   const { gross, stepScore } = useHoleDraft(round, hole);
-  const { holeScore, score } = previewHole(round, hole, gross);
+  const preview = previewHole(round, hole, gross);
+  const { net, strokes } = preview.holeScore;
   const { par } = getCourseHole(round.course, hole);
   const labels = getPlayerLabels(round.players);
-  const upcomingPressNotes = describeNewPresses(round, score, hole + 1);
+  // The tapped score is painted first, and the bets follow in the next frame.
+  const deferredPreview = useDeferredValue(<HoleOutcome round={round} preview={preview} />);
 
   return (
     <>
@@ -41,25 +40,15 @@ export function HoleSheet({ round, hole }: HoleSheetProps): ReactElement {
                 label={labels[playerIndex]}
                 par={par}
                 gross={gross[playerIndex]}
-                net={holeScore.net[playerIndex]}
-                strokeCount={holeScore.strokes[playerIndex]}
+                net={net[playerIndex]}
+                strokeCount={strokes[playerIndex]}
                 onStep={stepScore}
               />
             </Fragment>
           ))}
         </TeamCard>
       ))}
-      <HoleResult holeScore={holeScore} />
-      <StatusLines
-        bets={score.bets}
-        currentHole={hole}
-        pressNotes={
-          upcomingPressNotes.length > 0
-            ? upcomingPressNotes
-            : describeNewPresses(round, score, hole)
-        }
-        flag={describeFinalPressFlag(round, score)}
-      />
+      {deferredPreview}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '../../lib/hooks/useApp';
@@ -15,7 +15,9 @@ const MARKS: Record<Upload['status'], { icon: IconName; text: string; color: Col
 };
 
 export function UploadMark({ roundId }: { roundId: string }): ReactElement | null {
-  const status = useStore(useApp().uploads.store, (state) => findUpload(state, roundId)?.status);
+  const status = useDeferredValue(
+    useStore(useApp().uploads.store, (state) => findUpload(state, roundId)?.status),
+  );
   if (!status) return null;
   const { icon, text, color } = MARKS[status];
   return (

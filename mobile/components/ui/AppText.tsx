@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorRole } from '../../lib/palette';
-import { FONTS, usePalette } from '../../lib/theme';
+import { createStyleHook, FONTS } from '../../lib/theme';
 
 const variants = StyleSheet.create({
   display: { fontFamily: FONTS.serif, fontSize: 34, lineHeight: 42 },
@@ -29,6 +29,10 @@ const styles = StyleSheet.create({
   flexible: { flexGrow: 1, flexShrink: 1, flexBasis: 0, minWidth: 0 },
 });
 
+const useColorStyles = createStyleHook((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([role, color]) => [role, { color }])),
+);
+
 /** For text in a cell of fixed size, such as a scorecard's. */
 export const GRID_FONT_SCALE_LIMIT = 1.15;
 const FONT_SCALE_LIMIT = 2;
@@ -49,7 +53,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={FONT_SCALE_LIMIT}
@@ -59,7 +63,7 @@ export function AppText({
         isCentered && styles.centered,
         isFlexible && styles.flexible,
         style,
-        { color: palette[color] },
+        colorStyles[color],
       ]}
       {...textProps}
     />

@@ -42,6 +42,8 @@ export function Button({
   return (
     <Touchable
       disabled={isDisabled || isLocked}
+      // Otherwise `disabled` changes the tab index of the focused button, which forces a layout.
+      tabIndex={0}
       onPress={handlePress}
       style={[styles.button, styles[variant], isDisabled && styles.disabled]}
     >

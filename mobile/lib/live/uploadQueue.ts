@@ -101,7 +101,8 @@ export async function openUploadQueue(
 
   function enqueueSnapshot(snapshot: LiveSnapshot): void {
     setUpload(snapshot, 'queued');
-    flushUploads();
+    // A timer, so that the tap that caused this snapshot is painted before the request is built.
+    setTimeout(flushUploads, 0);
   }
 
   function removeUpload(roundId: string): void {
