@@ -3,7 +3,7 @@ import { createSamplePlayers, createSampleRound } from '../dev/sampleData';
 import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 
-// With equal handicaps an untouched hole previews as halved, so the status is that of the saved holes.
+// With equal handicaps a hole saved at par is halved.
 const NO_STROKES = { players: createSamplePlayers([8, 8, 8, 8]) };
 const A_ONE_UP_AFTER_16 = 'A'.padEnd(16, 'H');
 
@@ -86,7 +86,7 @@ test('check 4: losing holes 1 and 2 starts Press 1 on hole 3', async ({ device }
 test('check 5: First Half is final after 9, and Second Half starts all square', async ({
   device,
 }) => {
-  await device.openRound(createSampleRound('AHHHHHHH', { ...NO_STROKES, mode: 'halvesMatch' }));
+  await device.openRound(createSampleRound('AHHHHHHH', { mode: 'halvesMatch' }));
   await device.tapControl('Next');
   await device.expectHeading('Hole 10');
   await device.expectStatus('First Half: A won 1 up');
@@ -124,7 +124,13 @@ test('check 7: all square after 17 makes no press offer', async ({ device }) => 
 test('the steppers preview a press before the hole is saved', async ({ device }) => {
   await device.openRound(createSampleRound('A', NO_STROKES));
   await device.stepScore('Ann', -1);
-  await device.expectStatus('Team B is 2 down: Press 1 starts on 3');
+  await device.expectStatus('Team B went 2 down: Press 1 starts on 3');
+});
+
+test('untouched steppers do not count in the status', async ({ device }) => {
+  // Dee's stroke on hole 2 would win it for Team B at the default pars.
+  await device.openRound(createSampleRound('A'));
+  await device.expectStatus('Match: A 1 up');
 });
 
 test('a restart resumes the same hole with the same numbers', async ({ device }) => {

@@ -130,7 +130,7 @@ test.describe('the wizard', () => {
   test('refuses a player for a second team', async ({ device }) => {
     await openWizardStep(device, 3);
     await device.tapControl('Ann on Team B', 'checkbox');
-    await device.expectText('Team B already has two players.');
+    await device.expectText('Ann is already on Team A.');
     await expect(device.getControl('Ann on Team B', 'checkbox')).not.toBeChecked();
   });
 

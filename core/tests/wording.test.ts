@@ -32,7 +32,7 @@ describe('player labels', () => {
     ],
     [
       ['John Smith', 'john Sands'],
-      ['John Sm', 'john Sa'],
+      ['Smith', 'Sands'],
     ],
     [
       ['John', 'John Lee'],
@@ -45,6 +45,11 @@ describe('player labels', () => {
   ])('%j become %j', (names, expectedLabels) => {
     const players = [...names, 'Cal', 'Dee'].map((name) => ({ name }));
     expect(getPlayerLabels(players)).toEqual([...expectedLabels, 'Cal', 'Dee']);
+  });
+
+  test('on a scorecard, keep the ends of names that differ only there', () => {
+    const players = ['Christian', 'Christina', 'Cal', 'Dee'].map((name) => ({ name }));
+    expect(getScorecardLabels(players)).toEqual(['Chr…ian', 'Chr…ina', 'Cal', 'Dee']);
   });
 
   test('are always distinct', () => {
@@ -114,20 +119,20 @@ describe('a press note', () => {
 
   test('names the team, the margin and the start hole', () => {
     expect(describePresses(createSampleRound('AA'), 3)).toEqual([
-      'Team B is 2 down: Press 1 starts on 3',
+      'Team B went 2 down: Press 1 starts on 3',
     ]);
   });
 
   test('names the press that a team is down in, when that is not the main bet', () => {
     expect(describePresses(createSampleRound('AABB'), 5)).toEqual([
-      'Team A is 2 down in Press 1: Press 2 starts on 5',
+      'Team A went 2 down in Press 1: Press 2 starts on 5',
     ]);
   });
 
   test('names the competition in Halves + Match', () => {
     expect(describePresses(createSampleRound('BB', HALVES), 3)).toEqual([
-      'Team A is 2 down in Match: Press 1 starts on 3',
-      'Team A is 2 down in First Half: Press 1 starts on 3',
+      'Team A went 2 down in Match: Press 1 starts on 3',
+      'Team A went 2 down in First Half: Press 1 starts on 3',
     ]);
   });
 });
@@ -162,7 +167,7 @@ describe('the summary', () => {
 
   test.each([
     ['Cal & Dee win 20 each', pressedRound],
-    ['All square', createSampleRound(fillWithHalves(''))],
+    ['Even on money', createSampleRound(fillWithHalves('AAB'))],
     ['Abandoned', createSampleRound('A'.repeat(10), { ...HALVES, status: 'abandoned' })],
     ['Ann & Bob win 10 each so far', createSampleRound('AHHHHHHHH', HALVES)],
   ])('has the headline %j', (expectedHeadline, round) => {
@@ -207,6 +212,13 @@ describe('a correction', () => {
     const finalPress = { team: 'B', count: 1 } as const;
     expect(describeChange(fillWithHalves('A'), fillWithHalves(''), { finalPress })).toContain(
       'Final press is now flagged',
+    );
+  });
+
+  test('reports a changed stake, with the money so far', () => {
+    const round = createSampleRound('AHHHHHHHH', HALVES);
+    expect(describeCorrection(round, { ...round, stake: 100 })).toBe(
+      'Stake 10 → 100; Team A +10 → +100 so far',
     );
   });
 

@@ -81,18 +81,17 @@ export function formatBetTally(bets: readonly BetStatus[]): string {
     .join(', ');
 }
 
-/** Why each press that starts on `startHole` opened: "Team B is 2 down: Press 1 starts on 3". */
+/** Why each press that starts on `startHole` opened: "Team B went 2 down: Press 1 starts on 3". */
 export function describeNewPresses(
   round: RoundInput,
   score: RoundScore,
   startHole: number,
 ): string[] {
-  const verb = startHole > score.holes.length ? 'is' : 'went';
   const bets = nameAllBets(score.bets);
   return bets.flatMap((press, index) => {
     const parentBet = bets[index - 1];
     if (!parentBet || press.kind !== 'autoPress' || press.startHole !== startHole) return [];
-    const cause = `Team ${String(press.pressedBy)} ${verb} ${round.pressTrigger} down`;
+    const cause = `Team ${String(press.pressedBy)} went ${round.pressTrigger} down`;
     return `${cause}${describeParentBet(round.mode, parentBet)}: ${press.name} starts on ${startHole}`;
   });
 }

@@ -1,4 +1,5 @@
 import type { Round } from '../round/schema';
+import { sumPar } from '../scoring/scorecard';
 import { scoreRound } from '../scoring/scoreRound';
 import { PLAYER_INDEXES } from '../scoring/teams';
 import {
@@ -17,6 +18,7 @@ export function describeCorrection(roundBefore: Round, roundAfter: Round): strin
   const before = scoreRound(roundBefore);
   const after = scoreRound(roundAfter);
   const changes = [
+    ...describeTermChanges(roundBefore, roundAfter),
     ...describeAllowanceChanges(roundAfter, before, after),
     ...describeHoleChanges(before, after),
     ...describeMainBetChanges(before, after),
@@ -29,11 +31,21 @@ export function describeCorrection(roundBefore: Round, roundAfter: Round): strin
   }
   if (before.settlement.A !== after.settlement.A) {
     const amounts = `${formatSigned(before.settlement.A)} → ${formatSigned(after.settlement.A)}`;
-    changes.push(`Team A ${amounts}`);
+    changes.push(`Team A ${amounts}${roundAfter.status === 'inProgress' ? ' so far' : ''}`);
   } else if (changes.length > 0 && roundAfter.status === 'finished') {
     changes.push('the money is unchanged');
   }
   return changes.length > 0 ? changes.join('; ') : 'No hole or bet changes hands';
+}
+
+function describeTermChanges(before: Round, after: Round): string[] {
+  return [
+    { name: 'Stake', oldValue: before.stake, newValue: after.stake },
+    { name: 'Press trigger', oldValue: before.pressTrigger, newValue: after.pressTrigger },
+    { name: 'Par', oldValue: sumPar(before.course.holes), newValue: sumPar(after.course.holes) },
+  ]
+    .filter(({ oldValue, newValue }) => oldValue !== newValue)
+    .map(({ name, oldValue, newValue }) => `${name} ${oldValue} → ${newValue}`);
 }
 
 function describeAllowanceChanges(round: Round, before: RoundScore, after: RoundScore): string[] {

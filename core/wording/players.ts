@@ -5,10 +5,16 @@ import { formatCount, formatHandicap, formatHoleList } from './numbers';
 
 const DEFAULT_LABEL_LENGTH = 14;
 const SCORECARD_LABEL_LENGTH = 7;
-const SURNAME_PREFIX_LENGTHS = [1, 2, 3];
 
 function truncateText(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join('');
+}
+
+function truncateMiddle(text: string, maxLength: number): string {
+  const characters = Array.from(text);
+  if (characters.length <= maxLength) return text;
+  const endLength = Math.floor((maxLength - 1) / 2);
+  return [...characters.slice(0, endLength), '…', ...characters.slice(-endLength)].join('');
 }
 
 function buildLabel(name: string, suffix: string, maxLength: number): string {
@@ -27,27 +33,25 @@ function isUniqueLabel(label: string, labels: FourBall<string>): boolean {
 }
 
 /**
- * Four distinct labels of at most `maxLength` code points. A label is the first name; equal ones
- * gain the start of the surname and, failing that, the player's position.
+ * Four distinct labels of at most `maxLength` code points. A label is the first name. Equal ones
+ * try in turn: the surname's initial, the surname, the whole name, and the player's position.
  */
 export function getPlayerLabels(
   players: FourBall<{ readonly name: string }>,
   maxLength: number = DEFAULT_LABEL_LENGTH,
 ): FourBall<string> {
   let labels = mapFourBall(players, ({ name }) => buildLabel(name, '', maxLength));
-  const relabelDuplicates = (getSuffix: (name: string, position: number) => string): void => {
+  const relabelDuplicates = (getLabel: (name: string, position: number) => string): void => {
     labels = mapFourBall(players, ({ name }, index) =>
-      isUniqueLabel(labels[index], labels)
-        ? labels[index]
-        : buildLabel(name, getSuffix(name, index + 1), maxLength),
+      isUniqueLabel(labels[index], labels) ? labels[index] : getLabel(name, index + 1),
     );
   };
-  for (const length of SURNAME_PREFIX_LENGTHS) {
-    relabelDuplicates((name) => truncateText(getSurname(name), length));
-  }
+  relabelDuplicates((name) => buildLabel(name, truncateText(getSurname(name), 1), maxLength));
+  relabelDuplicates((name) => truncateText(getSurname(name) || name, maxLength));
+  relabelDuplicates((name) => truncateMiddle(name, maxLength));
   // Repeats because a position can collide with a typed name, such as "Tom 2".
   while (labels.some((label) => !isUniqueLabel(label, labels))) {
-    relabelDuplicates((_name, position) => String(position));
+    relabelDuplicates((name, position) => buildLabel(name, String(position), maxLength));
   }
   return labels;
 }

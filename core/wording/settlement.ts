@@ -1,6 +1,6 @@
 import type { Round } from '../round/schema';
 import { getBetAmount } from '../scoring/settlement';
-import { getLeadingTeam, getOpponent, getTeamValues } from '../scoring/teams';
+import { getLeadingTeam, getOpponent, getTeamValues, mapFourBall } from '../scoring/teams';
 import {
   HOLE_COUNT,
   type Bet,
@@ -18,7 +18,7 @@ import {
   nameAllBets,
 } from './bets';
 import { formatCount, formatHoleRange } from './numbers';
-import { getPlayerLabels, getTeamLabels } from './players';
+import { getTeamLabels } from './players';
 
 export interface LedgerLine {
   /** Unique within a round: "Match · Press 1". */
@@ -42,7 +42,7 @@ export interface Ledger {
 export interface ResultSummary {
   /** The team that receives money, with its label; `null` when nothing is owed. */
   readonly winner: { readonly team: Team; readonly label: string } | null;
-  /** Follows `winner.label` ("win 50 each"), or stands alone ("All square", "Abandoned"). */
+  /** Follows `winner.label` ("win 50 each"), or stands alone ("Even on money", "Abandoned"). */
   readonly outcome: string;
   /** "Cal pays Ann 50" for each pair of opponents, or "Nothing is owed". */
   readonly payments: readonly string[];
@@ -52,7 +52,7 @@ export interface ResultSummary {
 
 const LEVEL_OUTCOMES: Record<RoundStatus, string> = {
   inProgress: 'In progress',
-  finished: 'All square',
+  finished: 'Even on money',
   abandoned: 'Abandoned',
 };
 
@@ -102,9 +102,9 @@ export function summarizeResult(round: Round, score: RoundScore): ResultSummary 
     return { winner: null, outcome, payments: ['Nothing is owed'], note };
   }
   const amount = score.settlement[team];
-  const labels = getPlayerLabels(round.players);
-  const payees = getTeamValues(labels, team);
-  const payers = getTeamValues(labels, getOpponent(team));
+  const names = mapFourBall(round.players, (player) => player.name);
+  const payees = getTeamValues(names, team);
+  const payers = getTeamValues(names, getOpponent(team));
   return {
     winner: { team, label: getTeamLabels(round.players)[team] },
     outcome: `win ${amount} each${round.status === 'inProgress' ? ' so far' : ''}`,
@@ -116,7 +116,7 @@ export function summarizeResult(round: Round, score: RoundScore): ResultSummary 
   };
 }
 
-/** "Ann & Bob win 50 each", "All square" or "Abandoned". */
+/** "Ann & Bob win 50 each", "Even on money" or "Abandoned". */
 export function formatHeadline({ winner, outcome }: ResultSummary): string {
   return winner ? `${winner.label} ${outcome}` : outcome;
 }

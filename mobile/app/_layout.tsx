@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppFrame } from '../components/shell/AppFrame';
 import { CrashScreen } from '../components/shell/CrashScreen';
@@ -10,19 +10,21 @@ import { usePalette } from '../lib/theme';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactElement {
-  const palette = usePalette();
+  const { background } = usePalette();
+  const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background } };
   const isMotionReduced = useReducedMotion();
   return (
     <AppFrame>
       <NotSavedBanner />
-      <Stack
-        unstable_screenErrorBoundary={CrashScreen}
-        screenOptions={{
-          headerShown: false,
-          animation: isMotionReduced ? 'none' : 'default',
-          contentStyle: { backgroundColor: palette.background },
-        }}
-      />
+      <ThemeProvider value={navigationTheme}>
+        <Stack
+          unstable_screenErrorBoundary={CrashScreen}
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? 'none' : 'default',
+          }}
+        />
+      </ThemeProvider>
     </AppFrame>
   );
 }

@@ -4,10 +4,6 @@ export function getTimestamp(): string {
   return dayjs().toISOString();
 }
 
-export function getAgeMs(timestamp: string): number {
-  return dayjs().diff(timestamp);
-}
-
 export function formatDate(timestamp: string): string {
   return dayjs(timestamp).format('D MMM YYYY');
 }

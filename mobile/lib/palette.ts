@@ -4,7 +4,7 @@ export const NIGHT_PALETTE = {
   background: '#050505',
   card: '#111113',
   rule: '#2e2c26',
-  /** The edge of an input or an unplayed hole: at least 3:1 against `background` and `card`. */
+  /** The edge of an input or a dialog: at least 3:1 against `background` and `card`. */
   outline: '#6b675b',
   text: '#f1eee4',
   muted: '#b0ac9e',

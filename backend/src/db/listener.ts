@@ -16,7 +16,7 @@ export async function startListener(
   let checkTimer: NodeJS.Timeout | undefined;
   let pendingCheck: Promise<void> | undefined;
 
-  async function connect(): Promise<void> {
+  async function connectClient(): Promise<void> {
     const client = new pg.Client(createClientConfig(databaseUrl));
     client.on('error', (error) => discardClient(client, error));
     client.on('notification', ({ payload = '' }) => {
@@ -52,7 +52,7 @@ export async function startListener(
       // Only a query tells a silently dropped connection from a quiet one.
       await client.query('SELECT 1').catch((error: unknown) => discardClient(client, error));
     } else {
-      await connect().then(
+      await connectClient().then(
         () => logger.info('LISTEN connection restored'),
         (error: unknown) => logger.warn({ error }, 'LISTEN reconnection failed'),
       );
@@ -65,7 +65,7 @@ export async function startListener(
     }, CHECK_INTERVAL_MS);
   }
 
-  await connect();
+  await connectClient();
   scheduleCheck();
 
   return {

@@ -2,7 +2,7 @@ import type { IncomingMessage } from 'node:http';
 import ipaddr from 'ipaddr.js';
 import proxyAddress from 'proxy-addr';
 
-/** Whether to believe the X-Forwarded-For entry added by `address`, `hopIndex` hops away. */
+/** Whether to trust the X-Forwarded-For entry added by `address`, `hopIndex` hops away. */
 export type ProxyTrust = (address: string, hopIndex: number) => boolean;
 
 /** Parses a proxy count, or comma-separated addresses and subnets. Throws on anything else. */

@@ -43,7 +43,7 @@ export class RateLimiter {
     }
   }
 
-  /** Codes already in use keep working at the limit, so a guesser cannot cut off a clubhouse. */
+  /** Codes already in use keep working at the limit, so one client cannot block others on its address. */
   countGroupCode(request: IncomingMessage, groupCode: string): void {
     const address = getClientAddress(request, this.#trustProxy);
     const expiries = this.#groupCodeExpiries.get(address) ?? new Map<string, number>();

@@ -30,7 +30,7 @@ function parseHeader<Output>(schema: z.ZodType<Output>, request: Request, name: 
   return parseInput(schema, request.get(name), `${name} header`);
 }
 
-function assertAgreement(first: string, second: string, labels: string): void {
+function assertEqual(first: string, second: string, labels: string): void {
   if (first !== second) throw new HttpError(400, `The ${labels} disagree.`);
 }
 
@@ -42,7 +42,7 @@ export function parseGroupCode(input: unknown): string {
 export function parseGroupRequest(request: Request): string {
   const groupCode = parseGroupCode(request.params.groupCode);
   const headerCode = parseHeader(optionalGroupCodeSchema, request, 'X-Group-Code');
-  if (headerCode) assertAgreement(groupCode, headerCode, 'path and the X-Group-Code header');
+  if (headerCode) assertEqual(groupCode, headerCode, 'path and the X-Group-Code header');
   parseHeader(optionalIdSchema, request, 'X-Device-Id');
   return groupCode;
 }
@@ -62,13 +62,9 @@ export function parseUpload(request: Request): LiveSnapshot {
   const { groupCode, roundId } = parseRoundKey(request);
   const deviceId = parseDeviceId(request);
   const snapshot = parseInput(liveSnapshotSchema, request.body, 'JSON body');
-  assertAgreement(groupCode, snapshot.groupCode, 'path and the body’s groupCode');
-  assertAgreement(roundId, snapshot.roundId, 'path and the body’s roundId');
-  assertAgreement(
-    deviceId,
-    snapshot.ownerDeviceId,
-    'X-Device-Id header and the body’s ownerDeviceId',
-  );
+  assertEqual(groupCode, snapshot.groupCode, 'path and the body’s groupCode');
+  assertEqual(roundId, snapshot.roundId, 'path and the body’s roundId');
+  assertEqual(deviceId, snapshot.ownerDeviceId, 'X-Device-Id header and the body’s ownerDeviceId');
   return snapshot;
 }
 

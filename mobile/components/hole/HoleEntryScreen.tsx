@@ -40,11 +40,13 @@ export function HoleEntryScreen({ round, score }: HoleEntryScreenProps): ReactEl
         <>
           <Button
             label="Previous"
+            isRepeatable
             isDisabled={hole === 1}
             onPress={() => router.navigate(`/round/${roundId}/hole/${hole - 1}`)}
           />
           <Button
             label="Scorecard"
+            isRepeatable
             onPress={() => router.navigate(`/round/${roundId}/scorecard`)}
           />
           <Button label="Next" variant="primary" onPress={() => rounds.saveHole(roundId, hole)} />

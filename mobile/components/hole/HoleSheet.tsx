@@ -20,13 +20,15 @@ interface HoleSheetProps {
 
 /** The steppers of `hole`, with a preview of its result and of the bets after it. */
 export function HoleSheet({ round, hole }: HoleSheetProps): ReactElement {
-  const { gross, stepScore } = useHoleDraft(round, hole);
+  const { gross, isChanged, stepScore } = useHoleDraft(round, hole);
   const preview = previewHole(round, hole, gross);
   const { net, strokes } = preview.holeScore;
   const { par } = getCourseHole(round.course, hole);
   const labels = getPlayerLabels(round.players);
   // The tapped score is painted first, and the bets follow in the next frame.
-  const deferredPreview = useDeferredValue(<HoleOutcome round={round} preview={preview} />);
+  const deferredPreview = useDeferredValue(
+    <HoleOutcome round={round} preview={preview} isChanged={isChanged} />,
+  );
 
   return (
     <>

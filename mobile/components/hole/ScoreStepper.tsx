@@ -1,6 +1,7 @@
 import { formatToPar, LIMITS, type PlayerIndex } from '@backmarker/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { announceOnIos } from '../../lib/platform/announce';
 import { AppText } from '../ui/AppText';
 import { Row, RowBody } from '../ui/Row';
 import { StepperButton } from './StepperButton';
@@ -28,6 +29,13 @@ export const ScoreStepper = memo(function ScoreStepper({
   strokeCount,
   onStep,
 }: ScoreStepperProps): ReactElement {
+  const describeScore = (step: number): string => `${label}: ${gross + step}, net ${net + step}`;
+
+  function stepScore(step: -1 | 1): void {
+    onStep(playerIndex, step);
+    announceOnIos(describeScore(step));
+  }
+
   return (
     <View role="group" aria-label={`${label}’s score`} style={styles.stepper}>
       <RowBody>
@@ -50,12 +58,13 @@ export const ScoreStepper = memo(function ScoreStepper({
         icon="remove"
         label={`Decrease ${label}’s score`}
         isDisabled={gross <= LIMITS.gross.min}
-        onPress={() => onStep(playerIndex, -1)}
+        onPress={() => stepScore(-1)}
       />
       <View
         accessible
         role="status"
-        aria-label={`${label}: ${gross}, net ${net}`}
+        aria-live="polite"
+        aria-label={describeScore(0)}
         style={styles.value}
       >
         <AppText variant="figure" maxFontSizeMultiplier={1.2} isCentered>
@@ -74,7 +83,7 @@ export const ScoreStepper = memo(function ScoreStepper({
         icon="add"
         label={`Increase ${label}’s score`}
         isDisabled={gross >= LIMITS.gross.max}
-        onPress={() => onStep(playerIndex, 1)}
+        onPress={() => stepScore(1)}
       />
     </View>
   );

@@ -1,19 +1,18 @@
-import { getCurrentHole, type EndStatus, type Round } from '@backmarker/core';
+import { getCurrentHole, type Round } from '@backmarker/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../lib/hooks/useApp';
-import { EndRoundDialog, EndRoundOptions } from '../round/EndRoundDialog';
+import { RoundOptionsDialog } from '../round/RoundOptionsDialog';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
-import { Dialog } from '../ui/Dialog';
 import { ListItem } from '../ui/ListItem';
 
 /** Opens the wizard. With an `activeRound`, it first asks what to do with that round. */
 export function NewRoundButton({ activeRound }: { activeRound: Round | null }): ReactElement {
   const { wizard } = useApp();
-  const [dialog, setDialog] = useState<'options' | EndStatus | null>(null);
-  const closeDialog = (): void => setDialog(null);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const closeDialog = (): void => setIsDialogOpen(false);
 
   function openWizard(): void {
     wizard.setState({ step: 'course' });
@@ -25,13 +24,14 @@ export function NewRoundButton({ activeRound }: { activeRound: Round | null }): 
       <Button
         label="New round"
         variant="primary"
-        onPress={activeRound ? () => setDialog('options') : openWizard}
+        onPress={activeRound ? () => setIsDialogOpen(true) : openWizard}
       />
-      {activeRound && dialog === 'options' && (
-        <Dialog
+      {activeRound && isDialogOpen && (
+        <RoundOptionsDialog
+          round={activeRound}
           title="A round is in progress"
           onClose={closeDialog}
-          actions={<Button label="Cancel" onPress={closeDialog} />}
+          onEnded={openWizard}
         >
           <AppText color="muted">
             You are on hole {getCurrentHole(activeRound)} at {activeRound.course.name}. End that
@@ -44,16 +44,7 @@ export function NewRoundButton({ activeRound }: { activeRound: Round | null }): 
               router.navigate(`/round/${activeRound.id}`);
             }}
           />
-          <EndRoundOptions onSelect={setDialog} />
-        </Dialog>
-      )}
-      {activeRound && dialog && dialog !== 'options' && (
-        <EndRoundDialog
-          round={activeRound}
-          status={dialog}
-          onClose={closeDialog}
-          onEnded={openWizard}
-        />
+        </RoundOptionsDialog>
       )}
     </ButtonRow>
   );

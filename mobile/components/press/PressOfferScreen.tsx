@@ -46,6 +46,7 @@ function describeLastHole(round: Round, { allowances }: RoundScore): string {
 export function PressOfferScreen({ round, score, team }: PressOfferScreenProps): ReactElement {
   const { rounds } = useApp();
   const [count, setCount] = useState(1);
+  const teamLabels = getTeamLabels(round.players);
   const winners = score.holes.map((hole) => hole.winner);
   const holesDown = Math.abs(countHolesUpA(winners, 1, PRESS_OFFER_HOLE));
 
@@ -73,7 +74,7 @@ export function PressOfferScreen({ round, score, team }: PressOfferScreenProps):
       <CorrectionNotices round={round} />
       <AppText variant="title">
         <AppText variant="title" color={`team${team}`}>
-          {getTeamLabels(round.players)[team]}
+          {teamLabels[team]}
         </AppText>
         {` are ${holesDown}\u00A0down`}
       </AppText>
@@ -92,7 +93,7 @@ export function PressOfferScreen({ round, score, team }: PressOfferScreenProps):
       <SectionLabel title="Whole round, per player" />
       <SimulationTable outcomes={simulateFinalPress(round, { team, count })} />
       <AppText variant="caption" color="muted">
-        {describeLastHole(round, score)}
+        {`A is ${teamLabels.A}. B is ${teamLabels.B}.\n${describeLastHole(round, score)}`}
       </AppText>
       <ButtonRow>
         <Button

@@ -21,9 +21,9 @@ export function PlayerFigures({ players, label, renderFigure }: PlayerFiguresPro
   return (
     <View role="group" aria-label={label} style={styles.line}>
       {TEAMS.map((team) => (
-        <View key={team} style={[styles.line, styles.item]}>
+        <View key={team} style={[styles.line, styles.team]}>
           {TEAM_PLAYER_INDEXES[team].map((playerIndex) => (
-            <View key={playerIndex} accessible style={styles.item}>
+            <View key={playerIndex} accessible style={styles.player}>
               <AppText variant="caption" color={`team${team}`} isCentered>
                 {labels[playerIndex]}
               </AppText>
@@ -38,5 +38,6 @@ export function PlayerFigures({ players, label, renderFigure }: PlayerFiguresPro
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  item: { flexGrow: 1, flexShrink: 1 },
+  team: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-around' },
+  player: { flexShrink: 1 },
 });

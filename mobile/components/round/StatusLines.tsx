@@ -9,6 +9,8 @@ import { Divider } from '../ui/Divider';
 import { Touchable } from '../ui/Touchable';
 
 interface StatusLinesProps {
+  /** The moment that `bets` describe, such as "On the tee". */
+  caption?: string;
   bets: readonly BetStatus[];
   currentHole: number;
   /** Why presses are opening. They come first, so that many bets cannot push them out of view. */
@@ -34,6 +36,7 @@ function Line({ items }: { items: readonly StatusItem[] }): ReactElement {
 }
 
 export function StatusLines({
+  caption,
   bets,
   currentHole,
   pressNotes = [],
@@ -43,7 +46,12 @@ export function StatusLines({
   const lines = buildStatusLines(bets, currentHole);
   const isExpandable = lines.some((line) => line.condensedItems.length < line.items.length);
   return (
-    <Card role="group" aria-label="Status of the bets">
+    <Card role="group" aria-label="Status of the bets" style={styles.card}>
+      {caption ? (
+        <AppText variant="label" color="muted">
+          {caption}
+        </AppText>
+      ) : null}
       {pressNotes.length > 0 && (
         <>
           <AppText variant="captionBold" color="accent">
@@ -79,6 +87,7 @@ export function StatusLines({
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 6, paddingVertical: 10 },
   line: { flexDirection: 'row', flexWrap: 'wrap' },
   item: { flexShrink: 1 },
   toggle: {

@@ -71,7 +71,7 @@ export function GrossCell({ playerLabel, gross, par, strokeCount }: GrossCellPro
         {gross}
       </AppText>
       {strokeCount > 0 && (
-        <View style={styles.dots}>
+        <View aria-hidden style={styles.dots}>
           <StrokeDots playerLabel={playerLabel} strokeCount={strokeCount} size="small" />
         </View>
       )}

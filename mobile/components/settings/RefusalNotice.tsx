@@ -3,27 +3,25 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useApp } from '../../lib/hooks/useApp';
 import { Notice } from '../ui/Notice';
 
-/** Shows a refusal once: it moves from the store into this component, and goes on blur. */
+/** Shows a refusal until the user leaves Settings. */
 export function RefusalNotice(): ReactElement | null {
-  const { store } = useApp().uploads;
+  const { refusals } = useApp();
   const [shownRefusal, setShownRefusal] = useState<string | null>(null);
 
   useFocusEffect(
     useCallback(() => {
-      function takeRefusal(): void {
-        const { refusal } = store.getState();
-        if (refusal === null) return;
-        setShownRefusal(refusal);
-        store.setState({ refusal: null });
+      function showNewRefusal(): void {
+        const message = refusals.takeRefusal();
+        if (message !== null) setShownRefusal(message);
       }
 
-      takeRefusal();
-      const unsubscribe = store.subscribe(takeRefusal);
+      showNewRefusal();
+      const unsubscribe = refusals.store.subscribe(showNewRefusal);
       return () => {
         unsubscribe();
         setShownRefusal(null);
       };
-    }, [store]),
+    }, [refusals]),
   );
 
   if (shownRefusal === null) return null;

@@ -1,5 +1,6 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { createStyleHook, SIZES } from '../../lib/theme';
@@ -7,6 +8,7 @@ import { createStyleHook, SIZES } from '../../lib/theme';
 /** A centred, phone-width column that stays clear of the status bar and the keyboard. */
 export function AppFrame({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
+  useEffect(() => hideSplashScreen(), []);
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
     <KeyboardAvoidingView behavior="padding" style={styles.window}>

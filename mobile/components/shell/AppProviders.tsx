@@ -3,14 +3,17 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { SourceSerif4_700Bold } from '@expo-google-fonts/source-serif-4/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { AppContext } from '../../lib/hooks/useApp';
 import { useStartup } from '../../lib/hooks/useStartup';
 import type { AppServices } from '../../lib/services';
 import { FONTS, ThemeContext } from '../../lib/theme';
 import { StartupError } from './StartupError';
+
+// `AppFrame` hides the splash screen, once there is content behind it.
+void preventAutoHideAsync();
 
 const FONT_SOURCES = {
   [FONTS.regular]: Inter_500Medium,
@@ -29,10 +32,6 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const startup = useStartup(services);
   const isLoading = startup.status === 'loading' || (!areFontsLoaded && !fontError);
-
-  useEffect(() => {
-    if (!isLoading) hideSplashScreen();
-  }, [isLoading]);
 
   if (isLoading) return null;
   return (

@@ -1,14 +1,16 @@
 import { buildLedger, describeTerms, type Round, type RoundScore } from '@backmarker/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { formatDate } from '../../lib/dates';
+import { DeleteRoundDialog } from '../history/DeleteRoundDialog';
 import { CorrectionNotices } from '../round/CorrectionNotices';
+import { CorrectSetupItem } from '../round/CorrectSetupItem';
 import { HoleStrip } from '../round/HoleStrip';
-import { RoundMenu } from '../round/RoundMenu';
 import { ShareHtmlButton } from '../scorecard/ShareHtmlButton';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
+import { ListItem } from '../ui/ListItem';
 import { Screen } from '../ui/Screen';
 import { SectionLabel } from '../ui/SectionLabel';
 import { LedgerCard } from './LedgerCard';
@@ -20,6 +22,7 @@ interface SummaryScreenProps {
 }
 
 export function SummaryScreen({ round, score }: SummaryScreenProps): ReactElement {
+  const [isDeleting, setIsDeleting] = useState(false);
   const ledger = buildLedger(round, score);
   return (
     <Screen
@@ -27,7 +30,6 @@ export function SummaryScreen({ round, score }: SummaryScreenProps): ReactElemen
         <Header
           title="Round summary"
           subtitle={`${round.course.name} · ${formatDate(round.startedAt)}`}
-          action={<RoundMenu round={round} />}
         />
       }
       actions={
@@ -49,6 +51,16 @@ export function SummaryScreen({ round, score }: SummaryScreenProps): ReactElemen
       <AppText variant="caption" color="muted" isCentered>
         {describeTerms(round)}
       </AppText>
+      <SectionLabel title="Made a mistake?" />
+      <CorrectSetupItem roundId={round.id} />
+      <ListItem title="Delete round" icon="trash-outline" onPress={() => setIsDeleting(true)} />
+      {isDeleting && (
+        <DeleteRoundDialog
+          round={round}
+          onClose={() => setIsDeleting(false)}
+          onDeleted={() => router.dismissTo('/history')}
+        />
+      )}
     </Screen>
   );
 }

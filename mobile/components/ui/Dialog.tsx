@@ -1,6 +1,7 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useLayoutEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { lockButtons } from '../../lib/doubleTapGuard';
 import { createStyleHook, RADIUS, SIZES, SPACING } from '../../lib/theme';
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
@@ -12,12 +13,11 @@ interface DialogProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/**
- * A bottom sheet, open while mounted. It has no animation: iOS cannot present a dialog or a share
- * sheet while another is still animating out.
- */
+/** A bottom sheet, open while mounted. */
 export function Dialog({ title, actions, onClose, children }: DialogProps): ReactElement {
   const styles = useStyles();
+  // The buttons can appear under the second tap of the double tap that opened this step.
+  useLayoutEffect(() => lockButtons(), [title]);
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -36,7 +36,7 @@ export function Dialog({ title, actions, onClose, children }: DialogProps): Reac
           <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <ScrollView key={title} tabIndex={0} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
           <ButtonRow>{actions}</ButtonRow>

@@ -30,7 +30,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 export function LoadingState(): ReactElement {
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label="Loading" size="large" color={usePalette().accent} />
+      <ActivityIndicator accessibilityLabel="Loading" size="large" color={usePalette().accent} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useKeyboardVisible } from '../../lib/hooks/useKeyboardVisible';
 import { SPACING } from '../../lib/theme';
 import { ButtonRow } from './ButtonRow';
 
@@ -23,8 +24,9 @@ export function Screen({
   scrollRef,
   children,
 }: ScreenProps): ReactElement {
+  const isKeyboardVisible = useKeyboardVisible();
   return (
-    <SafeAreaView edges={isInTabs ? [] : ['bottom']} style={styles.screen}>
+    <SafeAreaView edges={isInTabs || isKeyboardVisible ? [] : ['bottom']} style={styles.screen}>
       {header}
       <ScrollView
         ref={scrollRef}

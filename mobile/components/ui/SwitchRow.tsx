@@ -30,7 +30,8 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
           </AppText>
         </Pressable>
         <Switch
-          aria-label={label}
+          // Unlike View, Switch does not translate `aria-label` for the native platforms.
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           hitSlop={SPACING.md}

@@ -24,7 +24,7 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
         autoCorrect={false}
         maxFontSizeMultiplier={2}
         returnKeyType="done"
-        selectionColor={usePalette().accent}
+        cursorColor={usePalette().accent}
         style={[styles.input, error !== undefined && styles.invalid]}
         {...inputProps}
       />

@@ -51,7 +51,7 @@ export function CourseStep(): ReactElement {
         title="Add a course"
         description="Copy par and stroke index from its card."
         icon="add"
-        onPress={() => router.navigate('/courses/new')}
+        onPress={() => router.navigate('/courses/new?from=wizard')}
       />
     </>
   );

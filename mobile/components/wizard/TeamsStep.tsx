@@ -1,10 +1,10 @@
-import { formatHandicap, TEAMS, type Team } from '@backmarker/core';
+import { formatHandicap, TEAMS, type Player, type Team } from '@backmarker/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '../../lib/hooks/useApp';
-import { assignPlayer, countVacancies } from '../../lib/stores/wizard';
+import { getToggleError, togglePlayer } from '../../lib/stores/wizard';
 import { SPACING } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -19,28 +19,22 @@ export function TeamsStep(): ReactElement {
   const teams = useStore(wizard, (state) => state.teams);
   const [error, setError] = useState<{ playerId: string; message: string } | null>(null);
 
-  function toggleTeam(playerId: string, team: Team): void {
-    const isMember = teams[team].includes(playerId);
-    if (!isMember && countVacancies(teams[team], savedPlayers) === 0) {
-      setError({ playerId, message: `Team ${team} already has two players. Take one off first.` });
-      return;
-    }
-    setError(null);
-    wizard.setState({ teams: assignPlayer(teams, playerId, isMember ? null : team) });
+  function toggleTeam(player: Player, team: Team): void {
+    const message = getToggleError(teams, team, player, savedPlayers);
+    setError(message === null ? null : { playerId: player.id, message });
+    if (message === null) wizard.setState({ teams: togglePlayer(teams, team, player.id) });
   }
 
   return (
     <>
-      <AppText color="muted">
-        Put two players on Team A and two on Team B. A player can be on only one.
-      </AppText>
-      {savedPlayers.map(({ id, name, courseHandicap }) => (
-        <Card key={id} style={styles.card}>
+      <AppText color="muted">Put two players on Team A and two on Team B.</AppText>
+      {savedPlayers.map((player) => (
+        <Card key={player.id} style={styles.card}>
           <Row>
             <RowBody>
-              <AppText variant="strong">{name}</AppText>
+              <AppText variant="strong">{player.name}</AppText>
               <AppText variant="caption" color="muted">
-                Handicap {formatHandicap(courseHandicap)}
+                Handicap {formatHandicap(player.courseHandicap)}
               </AppText>
             </RowBody>
             <Row style={styles.teams}>
@@ -49,18 +43,22 @@ export function TeamsStep(): ReactElement {
                   key={team}
                   role="checkbox"
                   text={team}
-                  label={`${name} on Team ${team}`}
+                  label={`${player.name} on Team ${team}`}
                   fill={`team${team}`}
-                  isSelected={teams[team].includes(id)}
-                  onPress={() => toggleTeam(id, team)}
+                  isSelected={teams[team].includes(player.id)}
+                  onPress={() => toggleTeam(player, team)}
                 />
               ))}
             </Row>
           </Row>
-          {error?.playerId === id && <ErrorText message={error.message} />}
+          {error?.playerId === player.id && <ErrorText message={error.message} />}
         </Card>
       ))}
-      <ListItem title="Add a player" icon="add" onPress={() => router.navigate('/players/new')} />
+      <ListItem
+        title="Add a player"
+        icon="add"
+        onPress={() => router.navigate('/players/new?from=wizard')}
+      />
     </>
   );
 }

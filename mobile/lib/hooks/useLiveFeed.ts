@@ -14,7 +14,7 @@ export interface LiveFeed {
 
 /** Watches only while the screen has focus, so a hidden tab makes no request. */
 export function useLiveFeed({ groupCode, roundId }: FeedTarget): LiveFeed {
-  const { services, feeds, settings, uploads } = useApp();
+  const { services, feeds, settings, refusals } = useApp();
   const [status, setStatus] = useState<FeedStatus>({ type: 'connecting' });
 
   useFocusEffect(
@@ -28,11 +28,11 @@ export function useLiveFeed({ groupCode, roundId }: FeedTarget): LiveFeed {
           onStatusChange: (nextStatus) => {
             setStatus(nextStatus);
             if (nextStatus.type === 'refused' && groupCode === settings.getState().groupCode) {
-              uploads.store.setState({ refusal: nextStatus.message });
+              refusals.reportRefusal(nextStatus.message);
             }
           },
         }),
-      [services, feeds, settings, uploads, groupCode, roundId],
+      [services, feeds, settings, refusals, groupCode, roundId],
     ),
   );
 

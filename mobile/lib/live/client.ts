@@ -1,4 +1,9 @@
-import { liveEventSchema, liveSnapshotSchema, type LiveEvent } from '@backmarker/core';
+import {
+  liveEventSchema,
+  liveSnapshotSchema,
+  type LiveEvent,
+  type LiveSnapshot,
+} from '@backmarker/core';
 import axios, { HttpStatusCode, type AxiosResponse, type Method } from 'axios';
 import { z } from 'zod';
 import {
@@ -6,6 +11,7 @@ import {
   LiveThrottledError,
   type LiveCredentials,
   type LiveService,
+  type SnapshotReference,
   type SocketListener,
 } from './service';
 
@@ -83,7 +89,7 @@ export function createLiveClient(serverUrl: string): LiveService {
   }
 
   async function sendWrite(
-    { groupCode, ownerDeviceId, roundId }: LiveSnapshot,
+    { groupCode, ownerDeviceId, roundId }: SnapshotReference,
     config: RequestConfig,
   ): Promise<void> {
     const credentials = { groupCode, deviceId: ownerDeviceId };
@@ -93,8 +99,8 @@ export function createLiveClient(serverUrl: string): LiveService {
 
   return {
     putSnapshot: (snapshot) => sendWrite(snapshot, { method: 'PUT', data: snapshot }),
-    deleteSnapshot: (snapshot) =>
-      sendWrite(snapshot, { method: 'DELETE', headers: { 'X-Updated-At': snapshot.updatedAt } }),
+    deleteSnapshot: (reference) =>
+      sendWrite(reference, { method: 'DELETE', headers: { 'X-Updated-At': reference.updatedAt } }),
     getSnapshot: async (credentials, roundId) => {
       const response = await sendRequest(credentials, { url: roundId });
       if (response.status === NOT_FOUND_STATUS) return null;

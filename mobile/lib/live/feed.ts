@@ -6,36 +6,48 @@ export interface FeedTarget {
   readonly roundId?: string;
 }
 
-/** Of `snapshot` and the same round's entry in `shown`, the one with the later `updatedAt`. */
-export function pickNewest(snapshot: LiveSnapshot, shown: readonly LiveSnapshot[]): LiveSnapshot {
-  const current = shown.find(({ roundId }) => roundId === snapshot.roundId);
-  const isStale = current && Date.parse(current.updatedAt) >= Date.parse(snapshot.updatedAt);
-  return isStale ? current : snapshot;
+/** Of `snapshot` and the same round's entry in `currentSnapshots`, the one with the later `updatedAt`. */
+export function pickNewest(
+  snapshot: LiveSnapshot,
+  currentSnapshots: readonly LiveSnapshot[],
+): LiveSnapshot {
+  const stored = currentSnapshots.find(({ roundId }) => roundId === snapshot.roundId);
+  const isStale = stored && Date.parse(stored.updatedAt) >= Date.parse(snapshot.updatedAt);
+  return isStale ? stored : snapshot;
+}
+
+export function isInFeed(target: FeedTarget, { roundId, status }: LiveSnapshot): boolean {
+  return target.roundId ? roundId === target.roundId : status === 'inProgress';
 }
 
 export function applyEvent(
   target: FeedTarget,
-  shown: readonly LiveSnapshot[],
+  currentSnapshots: readonly LiveSnapshot[],
   event: LiveEvent,
 ): readonly LiveSnapshot[] {
   switch (event.type) {
     case 'heartbeat':
-      return shown;
+      return currentSnapshots;
     case 'ended':
       // A round that ends without a final snapshot was deleted. A finished one keeps its result.
-      return shown.filter(
+      return currentSnapshots.filter(
         ({ roundId, status }) => roundId !== event.roundId || status !== 'inProgress',
       );
     case 'snapshot':
-      return upsertSnapshot(shown, event.snapshot).filter(({ roundId, status }) =>
-        target.roundId ? roundId === target.roundId : status === 'inProgress',
+      return upsertSnapshot(currentSnapshots, event.snapshot).filter((snapshot) =>
+        isInFeed(target, snapshot),
       );
   }
 }
 
-/** A known round keeps its position, so that the list does not move under a finger. */
-function upsertSnapshot(shown: readonly LiveSnapshot[], snapshot: LiveSnapshot): LiveSnapshot[] {
+/** A known round keeps its position, so that the list is not reordered during a tap. */
+function upsertSnapshot(
+  currentSnapshots: readonly LiveSnapshot[],
+  snapshot: LiveSnapshot,
+): LiveSnapshot[] {
   const isSameRound = ({ roundId }: LiveSnapshot): boolean => roundId === snapshot.roundId;
-  if (!shown.some(isSameRound)) return [snapshot, ...shown];
-  return shown.map((other) => (isSameRound(other) ? pickNewest(snapshot, shown) : other));
+  if (!currentSnapshots.some(isSameRound)) return [snapshot, ...currentSnapshots];
+  return currentSnapshots.map((other) =>
+    isSameRound(other) ? pickNewest(snapshot, currentSnapshots) : other,
+  );
 }

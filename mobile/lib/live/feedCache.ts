@@ -1,10 +1,11 @@
-import { LIVE_RETENTION_MS, liveSnapshotSchema, type LiveSnapshot } from '@backmarker/core';
+import { liveSnapshotSchema, type LiveSnapshot } from '@backmarker/core';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
-import { getAgeMs, getTimestamp } from '../dates';
+import { getTimestamp } from '../dates';
 import type { RecordStorage } from '../storage/records';
 import { openSingleton } from '../storage/singleton';
 import type { FeedTarget } from './feed';
+import { isPastRetention } from './retention';
 
 const feedSchema = z.object({
   groupCode: z.string(),
@@ -51,7 +52,7 @@ export async function openFeedCache(records: RecordStorage): Promise<FeedCache> 
     },
     pruneFeeds: () => {
       const { feeds } = store.getState();
-      const recentFeeds = feeds.filter((feed) => getAgeMs(feed.lastContactAt) <= LIVE_RETENTION_MS);
+      const recentFeeds = feeds.filter((feed) => !isPastRetention(feed.lastContactAt));
       if (recentFeeds.length < feeds.length) store.setState({ feeds: recentFeeds });
     },
     clearFeeds: () => store.setState({ feeds: [] }),

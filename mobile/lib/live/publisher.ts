@@ -1,32 +1,17 @@
-import {
-  buildLiveSnapshot,
-  LIVE_RETENTION_MS,
-  type LiveSnapshot,
-  type Round,
-} from '@backmarker/core';
+import { buildLiveSnapshot, type LiveSnapshot, type Round } from '@backmarker/core';
 import type { StoreApi } from 'zustand/vanilla';
-import { getAgeMs } from '../dates';
 import type { RoundsState } from '../stores/roundRepository';
-import { selectActiveRound, selectNewestRound, type RoundListener } from '../stores/rounds';
+import { selectActiveRound, selectNewestRound } from '../stores/rounds';
 import { selectSharedGroupCode, type GroupSettings } from '../stores/settings';
-import { findUpload, type UploadQueue, type UploadsState } from './uploadQueue';
+import { isPastRetention } from './retention';
+import { findUpload, getNextUpdatedAt, isExpired, type UploadQueue } from './uploadQueue';
 
 /** Decides which rounds are on the server. The upload queue decides when requests are sent. */
-export interface Publisher extends RoundListener {
-  onSettingsChanged: () => void;
-  /** Reconciles the queue at start-up: the process may have been killed before it was stored. */
+export interface Publisher {
+  publishRound: (round: Round) => void;
+  applySettings: () => void;
+  /** Repairs the queue after a kill between two writes or a day's suspension, and sends it. */
   resumePublishing: () => void;
-}
-
-function isExpired(timestamp: string | null): boolean {
-  return timestamp !== null && getAgeMs(timestamp) > LIVE_RETENTION_MS;
-}
-
-/** The server ignores an `updatedAt` that is not newer, so it rises even if the clock goes back. */
-function getNextUpdatedAt(state: UploadsState, roundId: string): string {
-  const previous = findUpload(state, roundId)?.snapshot ?? state.withdrawn;
-  const minTimeMs = previous?.roundId === roundId ? Date.parse(previous.updatedAt) + 1 : 0;
-  return new Date(Math.max(Date.now(), minTimeMs)).toISOString();
 }
 
 function isSnapshotCurrent(snapshot: LiveSnapshot, round: Round): boolean {
@@ -38,18 +23,15 @@ export function createPublisher(
   settings: StoreApi<GroupSettings>,
   rounds: StoreApi<RoundsState>,
 ): Publisher {
-  function findSnapshot(round: Round): LiveSnapshot | undefined {
-    return findUpload(queue.store.getState(), round.id)?.snapshot;
+  /** An ended round is updated only for the group that watched it, and only for a day. */
+  function isPublishable({ id, finishedAt }: Round): boolean {
+    if (finishedAt === null) return true;
+    return findUpload(queue.store.getState(), id) !== undefined && !isPastRetention(finishedAt);
   }
 
   function publishRound(round: Round): void {
     const groupCode = selectSharedGroupCode(settings.getState());
-    const previous = findSnapshot(round);
-    // An ended round is updated only for the group that watched it, and only for a day.
-    const isPublishable =
-      round.status === 'inProgress' || (previous !== undefined && !isExpired(round.finishedAt));
-    if (!groupCode || !isPublishable) return;
-
+    if (!groupCode || !isPublishable(round)) return;
     const { deviceId, displayName } = settings.getState();
     queue.enqueueSnapshot(
       buildLiveSnapshot(round, {
@@ -61,41 +43,34 @@ export function createPublisher(
     );
   }
 
-  function withdrawUnsharedRounds(): void {
+  function deleteUnsharedRounds(): void {
     const groupCode = selectSharedGroupCode(settings.getState());
     for (const { snapshot } of queue.store.getState().uploads) {
       const isDeleted = !rounds.getState().roundIds.includes(snapshot.roundId);
-      if (isDeleted || snapshot.groupCode !== groupCode) queue.withdrawRound(snapshot.roundId);
-    }
-  }
-
-  function removeExpiredUploads(): void {
-    for (const { snapshot, answeredAt } of queue.store.getState().uploads) {
-      const hasEnded = snapshot.status !== 'inProgress';
-      if (hasEnded && isExpired(answeredAt)) queue.removeUpload(snapshot.roundId);
+      if (isDeleted || snapshot.groupCode !== groupCode) queue.enqueueDeletion(snapshot.roundId);
     }
   }
 
   function republishOutdatedRound(): void {
     const round = selectNewestRound(rounds.getState());
     if (!round) return;
-    const snapshot = findSnapshot(round);
-    if (!snapshot || !isSnapshotCurrent(snapshot, round)) publishRound(round);
+    const upload = findUpload(queue.store.getState(), round.id);
+    if (!upload || isExpired(upload) || !isSnapshotCurrent(upload.snapshot, round))
+      publishRound(round);
   }
 
   return {
-    onRoundChanged: publishRound,
-    onRoundDeleted: queue.withdrawRound,
-    onSettingsChanged: () => {
-      withdrawUnsharedRounds();
+    publishRound,
+    applySettings: () => {
+      deleteUnsharedRounds();
       const activeRound = selectActiveRound(rounds.getState());
       if (activeRound) publishRound(activeRound);
     },
     resumePublishing: () => {
-      removeExpiredUploads();
-      withdrawUnsharedRounds();
-      queue.flushUploads();
+      queue.pruneEntries();
+      deleteUnsharedRounds();
       republishOutdatedRound();
+      queue.flushRequests();
     },
   };
 }

@@ -5,6 +5,11 @@ export interface LiveCredentials {
   readonly deviceId: string;
 }
 
+export type SnapshotReference = Pick<
+  LiveSnapshot,
+  'roundId' | 'groupCode' | 'ownerDeviceId' | 'updatedAt'
+>;
+
 export interface SocketListener {
   onOpen: () => void;
   onEvent: (event: LiveEvent) => void;
@@ -14,8 +19,8 @@ export interface SocketListener {
 /** Each request rejects with `LiveRefusalError` when it must not be retried. */
 export interface LiveService {
   putSnapshot: (snapshot: LiveSnapshot) => Promise<void>;
-  /** Also cancels `snapshot`, should its upload still be on the way to the server. */
-  deleteSnapshot: (snapshot: LiveSnapshot) => Promise<void>;
+  /** Also cancels the referenced upload, should it still be on the way to the server. */
+  deleteSnapshot: (reference: SnapshotReference) => Promise<void>;
   /** Resolves to `null` when the round is unknown. */
   getSnapshot: (credentials: LiveCredentials, roundId: string) => Promise<LiveSnapshot | null>;
   listSnapshots: (credentials: LiveCredentials) => Promise<LiveSnapshot[]>;

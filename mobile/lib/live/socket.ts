@@ -2,8 +2,8 @@ import { HEARTBEAT_INTERVAL_MS } from '@backmarker/core';
 import { getBackoffMs } from './backoff';
 import type { LiveService, SocketListener } from './service';
 
-/** Android's WebSocket has no read timeout, so silence is the only sign of a dead connection. */
-const SILENCE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
+/** Android's WebSocket has no read timeout, so only a missed heartbeat reveals a dead connection. */
+const HEARTBEAT_TIMEOUT_MS = 1.5 * HEARTBEAT_INTERVAL_MS;
 
 /**
  * Keeps a socket to `groupCode` open, reconnecting with backoff, until the returned function is
@@ -17,7 +17,7 @@ export function openReconnectingSocket(
   let closeSocket: () => void;
   let isOpen = false;
   let failureCount = 0;
-  // The silence timeout while a socket exists, and the reconnection delay while none does.
+  // The heartbeat timeout while a socket exists, and the reconnection delay while none does.
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function restartTimer(callback: () => void, delayMs: number): void {
@@ -34,7 +34,7 @@ export function openReconnectingSocket(
   }
 
   function connectSocket(): void {
-    restartTimer(handleDrop, SILENCE_TIMEOUT_MS);
+    restartTimer(handleDrop, HEARTBEAT_TIMEOUT_MS);
     closeSocket = live.subscribeToGroup(groupCode, {
       onOpen: () => {
         isOpen = true;
@@ -42,7 +42,7 @@ export function openReconnectingSocket(
       },
       onEvent: (event) => {
         failureCount = 0;
-        restartTimer(handleDrop, SILENCE_TIMEOUT_MS);
+        restartTimer(handleDrop, HEARTBEAT_TIMEOUT_MS);
         listener.onEvent(event);
       },
       onClose: handleDrop,

@@ -1,7 +1,7 @@
 import type { LiveEvent, LiveSnapshot } from '@backmarker/core';
 import type { AppServices } from '../services';
 import { getRetryAfterMs } from './backoff';
-import { applyEvent, pickNewest, type FeedTarget } from './feed';
+import { applyEvent, isInFeed, pickNewest, type FeedTarget } from './feed';
 import { findFeed, type FeedCache } from './feedCache';
 import { LiveRefusalError } from './service';
 import { openReconnectingSocket } from './socket';
@@ -48,16 +48,20 @@ async function fetchSnapshots({
 function startSession(options: WatchOptions): () => void {
   const { services, cache, target, onStatusChange } = options;
   let isSocketOpen = false;
+  let isSynced = false;
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
   // A response can predate the events that arrive while it is in flight, so they are replayed on it.
   let activeFetch: { readonly events: LiveEvent[] } | null = null;
 
-  function getShownSnapshots(): readonly LiveSnapshot[] {
+  function getCurrentSnapshots(): readonly LiveSnapshot[] {
     return findFeed(cache.store.getState(), target)?.snapshots ?? [];
   }
 
   function showSnapshots(snapshots: readonly LiveSnapshot[], events: LiveEvent[]): void {
-    const updated = events.reduce((shown, event) => applyEvent(target, shown, event), snapshots);
+    const updated = events.reduce(
+      (current, event) => applyEvent(target, current, event),
+      snapshots,
+    );
     cache.saveFeed(target, updated);
   }
 
@@ -69,11 +73,13 @@ function startSession(options: WatchOptions): () => void {
     clearTimeout(pollTimer);
     const thisFetch = { events: [] };
     activeFetch = thisFetch;
+    isSynced = false;
     try {
       const fetched = await fetchSnapshots(options);
       if (activeFetch !== thisFetch) return;
       activeFetch = null;
-      const newest = fetched.map((snapshot) => pickNewest(snapshot, getShownSnapshots()));
+      isSynced = true;
+      const newest = fetched.map((snapshot) => pickNewest(snapshot, getCurrentSnapshots()));
       showSnapshots(newest, thisFetch.events);
       onStatusChange({ type: 'online' });
       if (!isSocketOpen) schedulePoll();
@@ -83,6 +89,7 @@ function startSession(options: WatchOptions): () => void {
   }
 
   function handleFetchError(error: unknown): void {
+    activeFetch = null;
     if (error instanceof LiveRefusalError) {
       stopSession();
       onStatusChange({ type: 'refused', message: error.message });
@@ -94,9 +101,11 @@ function startSession(options: WatchOptions): () => void {
 
   function handleEvent(event: LiveEvent): void {
     activeFetch?.events.push(event);
-    // Until a fetch succeeds the feed may be incomplete, so only its own new scores are shown.
-    const isOwnSnapshot = applyEvent(target, [], event).length > 0;
-    if (!activeFetch || isOwnSnapshot) showSnapshots(getShownSnapshots(), [event]);
+    // Before a fetch has succeeded, any other event would present an incomplete feed as current.
+    const isFeedSnapshot = event.type === 'snapshot' && isInFeed(target, event.snapshot);
+    if (isSynced || isFeedSnapshot) showSnapshots(getCurrentSnapshots(), [event]);
+    // `ended` alone does not tell a finished round from one that was deleted afterwards.
+    if (event.type === 'ended' && event.roundId === target.roundId) void refetchFeed();
   }
 
   function handleSocketChange(isOpen: boolean): void {

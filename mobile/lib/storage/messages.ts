@@ -7,6 +7,7 @@ const SUBJECTS: Record<RecordType, string> = {
   wizard: 'An unfinished round set-up',
   settings: 'Your group setting',
   uploads: 'A waiting live upload',
+  refusal: 'A message from the live service',
   feeds: 'The saved copy of Watch Live',
 };
 

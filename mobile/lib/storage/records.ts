@@ -8,7 +8,7 @@ const FORMAT_VERSION = 1;
 const envelopeSchema = z.object({ version: z.int().positive(), data: z.unknown().optional() });
 
 export type RecordType =
-  'player' | 'course' | 'round' | 'wizard' | 'settings' | 'uploads' | 'feeds';
+  'player' | 'course' | 'round' | 'wizard' | 'settings' | 'uploads' | 'refusal' | 'feeds';
 export type UnreadableReason = 'damaged' | 'newerFormat' | 'readFailed';
 
 export type ReadResult<T> =

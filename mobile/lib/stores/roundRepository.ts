@@ -29,7 +29,7 @@ export interface RoundRepository {
 
 /**
  * A round is one record named `${sequence}/${roundId}`. The names alone give History's order, so
- * there is no index to fall out of step, and start-up reads only the newest round.
+ * there is no index to keep consistent, and start-up reads only the newest round.
  */
 export async function openRoundRepository(records: RecordStorage): Promise<RoundRepository> {
   const names = records.listNames('round').sort().reverse();

@@ -1,5 +1,6 @@
 import {
   formatCount,
+  getOpponent,
   getTeamValues,
   MODES,
   stakesFormSchema,
@@ -53,21 +54,34 @@ export function findFourBall(
   return a1 && a2 && b1 && b2 ? [a1, a2, b1, b2] : undefined;
 }
 
-export function countVacancies(playerIds: readonly string[], players: readonly Player[]): number {
+function countEmptySlots(playerIds: readonly string[], players: readonly Player[]): number {
   return TEAM_SIZE - findPlayers(playerIds, players).length;
 }
 
-/** Moves `playerId` to `team`, or out of both teams when `team` is `null`. */
-export function assignPlayer(
+export function findIncompleteTeam(
   teams: TeamSelection,
-  playerId: string,
-  team: Team | null,
-): TeamSelection {
-  const listMembers = (side: Team): string[] => {
-    const others = teams[side].filter((id) => id !== playerId);
-    return side === team ? [...others, playerId] : others;
-  };
-  return { A: listMembers('A'), B: listMembers('B') };
+  players: readonly Player[],
+): Team | undefined {
+  return TEAMS.find((team) => countEmptySlots(teams[team], players) > 0);
+}
+
+/** Why `player` cannot be toggled on `team`; `null` when that is allowed. */
+export function getToggleError(
+  teams: TeamSelection,
+  team: Team,
+  player: Player,
+  players: readonly Player[],
+): string | null {
+  const opponent = getOpponent(team);
+  if (teams[opponent].includes(player.id))
+    return `${player.name} is already on Team ${opponent}. Tap ${opponent} to undo that first.`;
+  const isFull = !teams[team].includes(player.id) && countEmptySlots(teams[team], players) === 0;
+  return isFull ? `Team ${team} already has two players. Take one off first.` : null;
+}
+
+export function togglePlayer(teams: TeamSelection, team: Team, playerId: string): TeamSelection {
+  const otherIds = teams[team].filter((id) => id !== playerId);
+  return { ...teams, [team]: teams[team].includes(playerId) ? otherIds : [...otherIds, playerId] };
 }
 
 export type WizardResult =
@@ -84,7 +98,7 @@ export function resolveWizard(
   if (!course) return { error: { step: 'course', message: 'Choose a course, or add one.' } };
 
   const fourBall = findFourBall(teams, players);
-  if (!fourBall) return { error: { step: 'teams', message: describeVacancies(teams, players) } };
+  if (!fourBall) return { error: { step: 'teams', message: describeEmptySlots(teams, players) } };
 
   const parsedStakes = stakesFormSchema.safeParse(stakes).data;
   if (!parsedStakes) return { error: { step: 'stakes', message: 'Correct the stake to go on.' } };
@@ -92,11 +106,11 @@ export function resolveWizard(
   return { setup: { course, mode, players: fourBall, ...parsedStakes } };
 }
 
-function describeVacancies(teams: TeamSelection, players: readonly Player[]): string {
+function describeEmptySlots(teams: TeamSelection, players: readonly Player[]): string {
   return TEAMS.flatMap((team) => {
-    const vacancyCount = countVacancies(teams[team], players);
-    return vacancyCount > 0
-      ? `Team ${team} needs ${formatCount(vacancyCount, 'more player')}.`
+    const emptySlotCount = countEmptySlots(teams[team], players);
+    return emptySlotCount > 0
+      ? `Team ${team} needs ${formatCount(emptySlotCount, 'more player')}.`
       : [];
   }).join(' ');
 }

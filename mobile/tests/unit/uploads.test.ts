@@ -207,7 +207,38 @@ describe('the queue', () => {
     app.emitConnectivityChange();
     await advanceTime();
     expect(listUploaded(app)).toHaveLength(1);
-    expect(app.uploads.store.getState().refusal).toBe('Malformed code.');
+    expect(app.refusals.takeRefusal()).toBe('Malformed code.');
+  });
+
+  test('does not report the same refusal again on the next hole', async () => {
+    const { app, roundId } = await startSharedRound();
+    app.live.putSnapshot.mockRejectedValue(new LiveRefusalError('Malformed code.'));
+    const messages = [];
+    for (const hole of [1, 2]) {
+      app.rounds.saveHole(roundId, hole);
+      await advanceTime();
+      messages.push(app.refusals.takeRefusal());
+    }
+    expect(messages).toEqual(['Malformed code.', null]);
+  });
+
+  test('uploads a round in progress again once the server has erased it', async () => {
+    const { app, roundId } = await startSharedRound();
+    await advanceTime(LIVE_RETENTION_MS + 1);
+    app.emitConnectivityChange();
+    await advanceTime();
+    expect(listUploaded(app)).toMatchObject([{ roundId }]);
+  });
+
+  test('drops the snapshot of a round that ended offline over a day ago', async () => {
+    const { app, roundId } = await startSharedRound();
+    app.live.putSnapshot.mockRejectedValue(NETWORK_ERROR);
+    app.rounds.endRound(roundId, 'finished');
+    await advanceTime();
+    vi.setSystemTime(Date.now() + LIVE_RETENTION_MS + 1000);
+    const restarted = await startApp(app.entries);
+    await advanceTime();
+    expect(listUploaded(restarted)).toEqual([]);
   });
 });
 
@@ -249,6 +280,26 @@ describe('withdrawing a round', () => {
     app.settings.setState({ liveSharing: true });
     await advanceTime();
     expect(Date.parse(listUploaded(app)[0].updatedAt)).toBeGreaterThan(withdrawnAtMs);
+  });
+
+  test('a DELETE that fails offline is delivered once after a restart', async () => {
+    const { app, roundId } = await startSharedRound();
+    app.live.deleteSnapshot.mockRejectedValue(NETWORK_ERROR);
+    app.settings.setState({ liveSharing: false });
+    await advanceTime();
+    const restarted = await startApp(app.entries);
+    await advanceTime(60_000);
+    expect(listDeleted(restarted)).toEqual([['SUNDAY', roundId]]);
+  });
+
+  test('sharing again cancels a DELETE that is still queued', async () => {
+    const { app } = await startSharedRound();
+    app.live.deleteSnapshot.mockRejectedValueOnce(NETWORK_ERROR);
+    app.settings.setState({ liveSharing: false });
+    await advanceTime();
+    app.settings.setState({ liveSharing: true });
+    await advanceTime(60_000);
+    expect(listDeleted(app)).toHaveLength(1);
   });
 
   test('the DELETE waits for the upload in flight', async () => {

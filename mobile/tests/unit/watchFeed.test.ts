@@ -129,9 +129,9 @@ describe('the connection', () => {
     expect(app.live.listSnapshots).not.toHaveBeenCalled();
   });
 
-  test('is replaced when heartbeats stop', async () => {
+  test('is replaced after a missed heartbeat', async () => {
     const { app, socket } = await startViewer(GROUP);
-    await advanceTime(3 * HEARTBEAT_INTERVAL_MS);
+    await advanceTime(2 * HEARTBEAT_INTERVAL_MS);
     expect(app.listOpenSockets()).toHaveLength(1);
     expect(app.listOpenSockets()).not.toContain(socket);
   });
