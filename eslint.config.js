@@ -14,7 +14,7 @@ function restrictImports(workspace, regex, message) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/dist-native', '**/.expo', '**/expo-env.d.ts', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', '**/expo-env.d.ts', 'test-results']),
   { files: ['mobile/**', 'dev/{app,demo}/**'], extends: [expoConfig] },
   typescript.configs.strict,
   { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },

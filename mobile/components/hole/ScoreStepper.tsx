@@ -1,6 +1,7 @@
 import { formatToPar, LIMITS, type PlayerIndex } from '@backmarker/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { announceOnIos } from '../../lib/platform/announce';
 import { AppText } from '../ui/AppText';
 import { Row, RowBody } from '../ui/Row';
@@ -31,10 +32,11 @@ export const ScoreStepper = memo(function ScoreStepper({
 }: ScoreStepperProps): ReactElement {
   const describeScore = (step: number): string => `${label}: ${gross + step}, net ${net + step}`;
 
-  function stepScore(step: -1 | 1): void {
+  // A stable identity, so that a new score does not render the two buttons again.
+  const stepScore = useLatestCallback((step: -1 | 1) => {
     onStep(playerIndex, step);
     announceOnIos(describeScore(step));
-  }
+  });
 
   return (
     <View role="group" aria-label={`${label}’s score`} style={styles.stepper}>

@@ -1,5 +1,4 @@
 import type { FourBall, PlayerIndex, Round } from '@backmarker/core';
-import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { getStepperScores } from '../stores/drafts';
 import { useApp } from './useApp';
@@ -17,9 +16,6 @@ export function useHoleDraft(round: Round, hole: number): HoleDraft {
   return {
     gross: getStepperScores(round, hole, draft),
     isChanged: draft !== undefined,
-    // Stable across holes, so that Next does not render the eight stepper buttons again.
-    stepScore: useLatestCallback((playerIndex: PlayerIndex, step: number) =>
-      rounds.stepScore(roundId, hole, playerIndex, step),
-    ),
+    stepScore: (playerIndex, step) => rounds.stepScore(roundId, hole, playerIndex, step),
   };
 }
