@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createSampleRound } from '../../dev/sampleData';
-import { buildScorecard, classifyGross, scoreRound } from '../index';
+import { buildScorecard, classifyGross, getWinningTeam, scoreRound } from '../index';
 
 function buildUniformScorecard(holeCount: number) {
   const round = createSampleRound('', { gross: Array(holeCount).fill([3, 4, 5, 6]) });
@@ -46,4 +46,8 @@ test.each([
   [9, 'doubleBogey'],
 ])('%i on a par 4 is marked as %s', (gross, expectedClass) => {
   expect(classifyGross(gross, 4)).toBe(expectedClass);
+});
+
+test('a halved hole has no winning team', () => {
+  expect(['A', 'halved', 'B'].map(getWinningTeam)).toEqual(['A', null, 'B']);
 });

@@ -8,12 +8,32 @@ import {
   previewHole,
   saveHole,
   scoreRound,
+  startRound,
 } from '../index';
 import { SAVED_AT } from './support/arbitraries';
 
 const A_WINS = [2, 9, 9, 9] as const;
 const B_WINS = [9, 9, 2, 9] as const;
 const A_ONE_UP_AFTER_17 = `A${'H'.repeat(16)}`;
+
+test('a round starts in progress, with no scores and no press answer', () => {
+  const round = startRound(createSampleRound('A'.repeat(18)), 'id', SAVED_AT);
+  expect(round).toMatchObject({
+    status: 'inProgress',
+    gross: [],
+    finalPress: null,
+    finishedAt: null,
+  });
+});
+
+test('previewing past the first unsaved hole throws', () => {
+  expect(() => previewHole(createSampleRound('AH'), 4, A_WINS)).toThrow('hole must be 1–3, got 4');
+});
+
+test('scoring a 19th hole throws', () => {
+  const round = createSampleRound('', { gross: Array(19).fill(A_WINS) });
+  expect(() => scoreRound(round)).toThrow('hole must be 1–18, got 19');
+});
 
 describe('saveHole', () => {
   test.each([

@@ -10,7 +10,6 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   server: async ({}, provide) => {
     const server = await startAppServer();
     await provide(server);

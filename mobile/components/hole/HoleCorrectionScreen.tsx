@@ -1,11 +1,4 @@
-import {
-  correctHole,
-  describeCorrection,
-  describeCourseHole,
-  getCourseHole,
-  scoreRound,
-  type Round,
-} from '@backmarker/core';
+import { correctHole, describeCorrection, scoreRound, type Round } from '@backmarker/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useApp } from '../../lib/hooks/useApp';
@@ -14,10 +7,10 @@ import { useHoleDraft } from '../../lib/hooks/useHoleDraft';
 import { HoleStrip } from '../round/HoleStrip';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Header } from '../ui/Header';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { UnsavedChangesDialog } from '../ui/UnsavedChangesDialog';
+import { HoleHeader } from './HoleHeader';
 import { HoleSheet } from './HoleSheet';
 
 /** Another saved hole, or the screen that this one was opened from. */
@@ -49,12 +42,7 @@ export function HoleCorrectionScreen({ round, hole }: HoleCorrectionScreenProps)
 
   return (
     <Screen
-      header={
-        <Header
-          title={`Hole ${hole}`}
-          subtitle={describeCourseHole(getCourseHole(round.course, hole))}
-        />
-      }
+      header={<HoleHeader course={round.course} hole={hole} />}
       footer={
         <AppText variant="captionBold" color="accent" maxFontSizeMultiplier={1.4} isCentered>
           {isChanged ? 'Changed, but not saved yet.' : 'Saved hole. Change a score to correct it.'}

@@ -1,10 +1,4 @@
-import {
-  describeCourseHole,
-  getCourseHole,
-  getCurrentHole,
-  type Round,
-  type RoundScore,
-} from '@backmarker/core';
+import { getCurrentHole, type Round, type RoundScore } from '@backmarker/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useApp } from '../../lib/hooks/useApp';
@@ -13,8 +7,8 @@ import { CorrectionNotices } from '../round/CorrectionNotices';
 import { HoleStrip } from '../round/HoleStrip';
 import { RoundMenu } from '../round/RoundMenu';
 import { Button } from '../ui/Button';
-import { Header } from '../ui/Header';
 import { Screen } from '../ui/Screen';
+import { HoleHeader } from './HoleHeader';
 import { HoleSheet } from './HoleSheet';
 
 interface HoleEntryScreenProps {
@@ -28,13 +22,7 @@ export function HoleEntryScreen({ round, score }: HoleEntryScreenProps): ReactEl
   const hole = getCurrentHole(round);
   return (
     <Screen
-      header={
-        <Header
-          title={`Hole ${hole}`}
-          subtitle={describeCourseHole(getCourseHole(round.course, hole))}
-          action={<RoundMenu round={round} />}
-        />
-      }
+      header={<HoleHeader course={round.course} hole={hole} action={<RoundMenu round={round} />} />}
       footer={<UploadMark roundId={roundId} />}
       actions={
         <>

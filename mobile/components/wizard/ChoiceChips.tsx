@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '../../lib/hooks/useApp';
 import { findFourBall, WIZARD_STEPS, type WizardStep } from '../../lib/stores/wizard';
-import { createStyleHook, RADIUS, SPACING } from '../../lib/theme';
+import { createStyleHook, RADIUS } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Row';
 
