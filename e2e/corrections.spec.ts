@@ -86,7 +86,7 @@ test('an accepted press is flagged after a correction, and still pays', async ({
 test.describe('the set-up of one round', () => {
   test.beforeEach(async ({ device }) => {
     await device.openRound(createSampleRound('A'.padEnd(18, 'H')));
-    await device.selectMenuItem('Correct the set-up');
+    await device.tapControl('Correct the set-up');
   });
 
   test('takes a corrected stake', async ({ device }) => {

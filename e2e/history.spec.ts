@@ -38,7 +38,7 @@ test('cancelling the confirmation keeps the round', async ({ device, page }) => 
 test('a round can be deleted without swiping', async ({ device }) => {
   await device.openWithData('/history', { rounds: createRounds(1) });
   await device.tapControl('Course 1');
-  await device.selectMenuItem('Delete round');
+  await device.tapControl('Delete round');
   await device.tapControl(/^Delete$/);
   await device.expectHeading('No rounds yet');
 });

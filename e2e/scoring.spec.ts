@@ -7,6 +7,11 @@ import { expect, test } from './support/fixtures';
 const NO_STROKES = { players: createSamplePlayers([8, 8, 8, 8]) };
 const A_ONE_UP_AFTER_16 = 'A'.padEnd(16, 'H');
 
+/** Keeps a second tap within the double-tap interval, however slow the machine is. */
+async function pauseClock({ page }: Device) {
+  await page.clock.pauseAt(Date.now() + 60_000);
+}
+
 /** From an empty app to hole 1, adding the course and the players inside the wizard. */
 async function setUpRound(device: Device, { course, players }: Round, modeName: string) {
   await device.openPath('/');
@@ -79,7 +84,7 @@ test('check 4: losing holes 1 and 2 starts Press 1 on hole 3', async ({ device }
   await device.openRound(createSampleRound('', NO_STROKES));
   await device.playHoles(createSampleRound('AA', NO_STROKES), 1, 2);
   await device.expectHeading('Hole 3');
-  await device.expectStatus('Team B went 2 down: Press 1 starts on 3');
+  await device.expectStatus('B went 2 down: Press 1 starts on 3');
   await device.expectStatus('Match: A 2 up; Press 1: all square');
 });
 
@@ -124,13 +129,22 @@ test('check 7: all square after 17 makes no press offer', async ({ device }) => 
 test('the steppers preview a press before the hole is saved', async ({ device }) => {
   await device.openRound(createSampleRound('A', NO_STROKES));
   await device.stepScore('Ann', -1);
-  await device.expectStatus('Team B went 2 down: Press 1 starts on 3');
+  await device.expectStatus('B went 2 down: Press 1 starts on 3');
 });
 
 test('untouched steppers do not count in the status', async ({ device }) => {
   // Dee's stroke on hole 2 would win it for Team B at the default pars.
   await device.openRound(createSampleRound('A'));
   await device.expectStatus('Match: A 1 up');
+});
+
+test('hole entry fits a 375 × 667 screen with three competitions and a press', async ({
+  device,
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await device.openRound(createSampleRound('AHBHHAHHHBAA', { mode: 'halvesMatch' }));
+  await expect(device.getGroup('Status of the bets')).toBeInViewport({ ratio: 1 });
 });
 
 test('a restart resumes the same hole with the same numbers', async ({ device }) => {
@@ -157,15 +171,32 @@ test('with 36 bets, every press can be listed', async ({ device }) => {
 test.describe('a double tap on Next', () => {
   test('saves one hole', async ({ device }) => {
     await device.openRound(createSampleRound(''));
+    await pauseClock(device);
     await device.getControl('Next').dblclick();
     await device.expectHeading('Hole 2');
   });
 
   test('does not answer the press offer that replaces it', async ({ device }) => {
     await device.openRound(createSampleRound(A_ONE_UP_AFTER_16, NO_STROKES));
+    await pauseClock(device);
     await device.getControl('Next').dblclick();
     await device.expectHeading('Press offer');
   });
+});
+
+test('a double tap on Resume round does not press the stepper that appears under it', async ({
+  device,
+  page,
+}) => {
+  await device.openRound(createSampleRound('A'));
+  const { x, y } = await device.getControl('Decrease Bob’s score').boundingBox();
+  await device.tapControl('Back');
+  await device.expectHeading('Backmarker');
+  await pauseClock(device);
+  await page.touchscreen.tap(x + 20, y + 20);
+  await device.expectHeading('Hole 2');
+  await page.touchscreen.tap(x + 20, y + 20);
+  await expect(device.getControl('Bob: 4', 'status')).toBeVisible();
 });
 
 test.describe('the press offer', () => {

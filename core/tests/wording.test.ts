@@ -5,7 +5,7 @@ import {
   buildLedger,
   buildStatusLines,
   describeCorrection,
-  describeNewPresses,
+  describeNewPress,
   describeStrokeHoles,
   formatHeadline,
   getCurrentHole,
@@ -50,6 +50,11 @@ describe('player labels', () => {
   test('on a scorecard, keep the ends of names that differ only there', () => {
     const players = ['Christian', 'Christina', 'Cal', 'Dee'].map((name) => ({ name }));
     expect(getScorecardLabels(players)).toEqual(['Chr…ian', 'Chr…ina', 'Cal', 'Dee']);
+  });
+
+  test('mark a truncated name with an ellipsis', () => {
+    const players = ['Alexandra', 'Bob', 'Cal', 'Dee'].map((name) => ({ name }));
+    expect(getScorecardLabels(players)[0]).toBe('Alexan…');
   });
 
   test('are always distinct', () => {
@@ -108,33 +113,22 @@ describe('status lines', () => {
 
   test('tally all but the two newest presses of a long chain', () => {
     expect(formatLines(createSampleRound('AAAAAB', { pressTrigger: 1 }))).toEqual([
-      'Match: A 4 up; Presses 1–4: A leads 3, 1 all square; Press 5: B 1 up; Press 6: all square',
+      'Match: A 4 up; Presses 1–4: A leads 3 bets, 1 all square; Press 5: B 1 up; Press 6: all square',
     ]);
   });
 });
 
-describe('a press note', () => {
-  const describePresses = (round: Round, startHole: number) =>
-    describeNewPresses(round, scoreRound(round), startHole);
-
-  test('names the team, the margin and the start hole', () => {
-    expect(describePresses(createSampleRound('AA'), 3)).toEqual([
-      'Team B went 2 down: Press 1 starts on 3',
-    ]);
-  });
-
-  test('names the press that a team is down in, when that is not the main bet', () => {
-    expect(describePresses(createSampleRound('AABB'), 5)).toEqual([
-      'Team A went 2 down in Press 1: Press 2 starts on 5',
-    ]);
-  });
-
-  test('names the competition in Halves + Match', () => {
-    expect(describePresses(createSampleRound('BB', HALVES), 3)).toEqual([
-      'Team A went 2 down in Match: Press 1 starts on 3',
-      'Team A went 2 down in First Half: Press 1 starts on 3',
-    ]);
-  });
+test.each([
+  ['AA', 'match', 'B went 2 down: Press 1 starts on 3'],
+  ['AABB', 'match', 'A went 2 down in Press 1: Press 2 starts on 5'],
+  ['BB', 'firstHalf', 'A went 2 down: Press 1 starts on 3'],
+  ['BB', 'secondHalf', null],
+  ['AAH', 'match', null],
+])('after %s the press note of %s is %j', (results, competition, expectedNote) => {
+  const round = createSampleRound(results, HALVES);
+  expect(describeNewPress(round, scoreRound(round), competition, getCurrentHole(round))).toBe(
+    expectedNote,
+  );
 });
 
 describe('the summary', () => {

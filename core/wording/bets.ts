@@ -10,10 +10,11 @@ import {
   type RoundScore,
   type Team,
 } from '../scoring/types';
+import { formatCount } from './numbers';
 
 export const MODE_NAMES: Record<Mode, string> = { match: 'Match', halvesMatch: 'Halves + Match' };
 
-export const COMPETITION_NAMES: Record<Competition, string> = {
+const COMPETITION_NAMES: Record<Competition, string> = {
   match: 'Match',
   firstHalf: 'First Half',
   secondHalf: 'Second Half',
@@ -70,36 +71,31 @@ export function formatBetStatus({ holesUpA, result }: BetStatus): string {
   return result === 'halved' ? 'halved' : `${result} won ${Math.abs(holesUpA)} up`;
 }
 
-/** Several bets of one competition in one phrase: "A leads 12, B leads 1, 2 all square". */
+/** Several bets of one competition in one phrase: "A leads 12 bets, B leads 1 bet, 2 all square". */
 export function formatBetTally(bets: readonly BetStatus[]): string {
   const isOpen = bets.some((bet) => bet.result === 'open');
   const [verb, levelText] = isOpen ? ['leads', 'all square'] : ['won', 'halved'];
   return [...TEAMS, null]
     .map((team) => ({ team, count: bets.filter((bet) => getBetLeader(bet) === team).length }))
     .filter(({ count }) => count > 0)
-    .map(({ team, count }) => (team ? `${team} ${verb} ${count}` : `${count} ${levelText}`))
+    .map(({ team, count }) =>
+      team ? `${team} ${verb} ${formatCount(count, 'bet')}` : `${count} ${levelText}`,
+    )
     .join(', ');
 }
 
-/** Why each press that starts on `startHole` opened: "Team B went 2 down: Press 1 starts on 3". */
-export function describeNewPresses(
+/** Why `competition`'s newest press opened, if it starts on `currentHole` or later. */
+export function describeNewPress(
   round: RoundInput,
   score: RoundScore,
-  startHole: number,
-): string[] {
-  const bets = nameAllBets(score.bets);
-  return bets.flatMap((press, index) => {
-    const parentBet = bets[index - 1];
-    if (!parentBet || press.kind !== 'autoPress' || press.startHole !== startHole) return [];
-    const cause = `Team ${String(press.pressedBy)} went ${round.pressTrigger} down`;
-    return `${cause}${describeParentBet(round.mode, parentBet)}: ${press.name} starts on ${startHole}`;
-  });
-}
-
-/** " in First Half Press 1"; empty for the main bet of a round that has no other competition. */
-function describeParentBet(mode: Mode, { competition, kind, name }: Named<BetStatus>): string {
-  if (kind === 'main') return mode === 'match' ? '' : ` in ${name}`;
-  return ` in ${qualifyPressName(mode, competition, name)}`;
+  competition: Competition,
+  currentHole: number,
+): string | null {
+  const chain = nameBets(score.bets, competition).filter((bet) => bet.kind !== 'finalPress');
+  const [parentBet, press] = chain.slice(-2);
+  if (!parentBet || !press?.pressedBy || press.startHole < currentHole) return null;
+  const parentName = parentBet.kind === 'main' ? '' : ` in ${parentBet.name}`;
+  return `${press.pressedBy} went ${round.pressTrigger} down${parentName}: ${press.name} starts on ${press.startHole}`;
 }
 
 export function describeFinalPressFlag(round: RoundInput, score: RoundScore): string | null {

@@ -6,8 +6,12 @@ import { formatCount, formatHandicap, formatHoleList } from './numbers';
 const DEFAULT_LABEL_LENGTH = 14;
 const SCORECARD_LABEL_LENGTH = 7;
 
-function truncateText(text: string, maxLength: number): string {
+function getPrefix(text: string, maxLength: number): string {
   return Array.from(text).slice(0, maxLength).join('');
+}
+
+function truncateEnd(text: string, maxLength: number): string {
+  return Array.from(text).length <= maxLength ? text : `${getPrefix(text, maxLength - 1)}…`;
 }
 
 function truncateMiddle(text: string, maxLength: number): string {
@@ -19,8 +23,8 @@ function truncateMiddle(text: string, maxLength: number): string {
 
 function buildLabel(name: string, suffix: string, maxLength: number): string {
   const [firstName = name] = name.split(/\s+/);
-  if (suffix === '') return truncateText(firstName, maxLength);
-  return `${truncateText(firstName, maxLength - Array.from(suffix).length - 1)} ${suffix}`;
+  if (suffix === '') return truncateEnd(firstName, maxLength);
+  return `${getPrefix(firstName, maxLength - Array.from(suffix).length - 1)} ${suffix}`;
 }
 
 function getSurname(name: string): string {
@@ -46,8 +50,8 @@ export function getPlayerLabels(
       isUniqueLabel(labels[index], labels) ? labels[index] : getLabel(name, index + 1),
     );
   };
-  relabelDuplicates((name) => buildLabel(name, truncateText(getSurname(name), 1), maxLength));
-  relabelDuplicates((name) => truncateText(getSurname(name) || name, maxLength));
+  relabelDuplicates((name) => buildLabel(name, getPrefix(getSurname(name), 1), maxLength));
+  relabelDuplicates((name) => truncateEnd(getSurname(name) || name, maxLength));
   relabelDuplicates((name) => truncateMiddle(name, maxLength));
   // Repeats because a position can collide with a typed name, such as "Tom 2".
   while (labels.some((label) => !isUniqueLabel(label, labels))) {

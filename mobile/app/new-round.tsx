@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { StakesFields } from '../components/round/StakesFields';
 import { AppText } from '../components/ui/AppText';
@@ -44,8 +45,8 @@ export default function NewRoundRoute(): ReactElement {
     wizard.setState({ step: WIZARD_STEPS[stepIndex + offset] ?? step });
   }
 
-  // Back, Android's back button and the swipe gesture each return one step.
-  usePreventRemove(stepIndex > 0 && !activeRound, () => moveStep(-1));
+  // Android's back button and the iOS swipe return one step. A browser's Back cannot be cancelled.
+  usePreventRemove(Platform.OS !== 'web' && stepIndex > 0 && !activeRound, () => moveStep(-1));
 
   function submitStep(): void {
     if (error && WIZARD_STEPS.indexOf(error.step) <= stepIndex) {
@@ -63,7 +64,11 @@ export default function NewRoundRoute(): ReactElement {
     <Screen
       key={step}
       header={
-        <Header title="New round" subtitle={`Step ${stepIndex + 1} of ${WIZARD_STEPS.length}`} />
+        <Header
+          title="New round"
+          onBack={stepIndex > 0 ? () => moveStep(-1) : undefined}
+          subtitle={`Step ${stepIndex + 1} of ${WIZARD_STEPS.length}`}
+        />
       }
       footer={refusedState === state && <ErrorText message={error?.message} />}
       actions={

@@ -20,7 +20,7 @@ export const SIZES = {
 
 export type ThemeName = 'night' | 'daylight';
 
-export const PALETTES: Record<ThemeName, Palette> = {
+const PALETTES: Record<ThemeName, Palette> = {
   night: NIGHT_PALETTE,
   daylight: DAYLIGHT_PALETTE,
 };

@@ -17,7 +17,7 @@ function createFourBallArbitrary<T>(item: fc.Arbitrary<T>) {
 }
 
 // Mostly close values: uniform ones would make nearly every round a blow-out.
-export const handicapsArbitrary = fc.oneof(
+const handicapsArbitrary = fc.oneof(
   { weight: 3, arbitrary: createFourBallArbitrary(fc.integer({ min: 8, max: 14 })) },
   createFourBallArbitrary(fc.integer(LIMITS.courseHandicap)),
 );
@@ -27,7 +27,7 @@ export const grossArbitrary = fc.oneof(
   createFourBallArbitrary(fc.integer(LIMITS.gross)),
 );
 
-export const emptyRoundArbitrary = fc
+const emptyRoundArbitrary = fc
   .record({
     mode: fc.constantFrom(...MODES),
     stake: fc.integer(LIMITS.stake),

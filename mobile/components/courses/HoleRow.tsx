@@ -71,6 +71,7 @@ export const HoleRow = memo(function HoleRow({
         />
       </RowBody>
       <Touchable
+        isRepeatable
         role="radio"
         aria-label={`Hole ${hole} stroke index: ${strokeIndex ?? 'blank'}`}
         aria-checked={isSelected}
@@ -96,8 +97,8 @@ export const HoleRow = memo(function HoleRow({
 });
 
 const useStyles = createStyleHook((palette) => ({
-  row: { height: HOLE_ROW_HEIGHT },
-  holeColumn: { width: 32 },
+  row: { gap: 6, height: HOLE_ROW_HEIGHT },
+  holeColumn: { width: 36 },
   strokeIndexColumn: { width: 52 },
   strokeIndex: {
     justifyContent: 'center',

@@ -19,6 +19,7 @@ export function StrokeIndexKeypad({ holes, onSelect }: StrokeIndexKeypadProps): 
         const isUsed = holes.some((hole) => hole.strokeIndex === strokeIndex);
         return (
           <Touchable
+            isRepeatable
             key={strokeIndex}
             aria-label={`Stroke index ${strokeIndex}${isUsed ? ', used' : ''}`}
             onPress={() => onSelect(strokeIndex)}

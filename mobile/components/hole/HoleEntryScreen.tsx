@@ -23,18 +23,24 @@ export function HoleEntryScreen({ round, score }: HoleEntryScreenProps): ReactEl
   return (
     <Screen
       header={<HoleHeader course={round.course} hole={hole} action={<RoundMenu round={round} />} />}
-      footer={<UploadMark roundId={roundId} />}
+      // Notices go below the steppers here, so that dismissing one does not move them.
+      footer={
+        <>
+          <CorrectionNotices round={round} />
+          <UploadMark roundId={roundId} />
+        </>
+      }
       actions={
         <>
           <Button
             label="Previous"
-            isRepeatable
+
             isDisabled={hole === 1}
             onPress={() => router.navigate(`/round/${roundId}/hole/${hole - 1}`)}
           />
           <Button
             label="Scorecard"
-            isRepeatable
+
             onPress={() => router.navigate(`/round/${roundId}/scorecard`)}
           />
           <Button label="Next" variant="primary" onPress={() => rounds.saveHole(roundId, hole)} />
@@ -42,7 +48,6 @@ export function HoleEntryScreen({ round, score }: HoleEntryScreenProps): ReactEl
       }
     >
       <HoleStrip holes={score.holes} currentHole={hole} />
-      <CorrectionNotices round={round} />
       <HoleSheet round={round} hole={hole} />
     </Screen>
   );

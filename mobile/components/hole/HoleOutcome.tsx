@@ -1,6 +1,6 @@
 import {
   describeFinalPressFlag,
-  describeNewPresses,
+  describeNewPress,
   scoreRound,
   type HolePreview,
   type Round,
@@ -23,9 +23,8 @@ function selectStanding({
   preview,
   isChanged,
 }: HoleOutcomeProps): [caption: string, score: RoundScore] {
-  if (isChanged) return ['If this hole is saved', preview.score];
-  const isSaved = preview.holeScore.hole <= round.gross.length;
-  return isSaved ? ['After this hole', preview.score] : ['On the tee', scoreRound(round)];
+  if (preview.holeScore.hole <= round.gross.length) return ['After this hole', preview.score];
+  return isChanged ? ['If this hole is saved', preview.score] : ['On the tee', scoreRound(round)];
 }
 
 /** The result of the stepper scores, and the status of the bets. */
@@ -33,7 +32,6 @@ export function HoleOutcome(props: HoleOutcomeProps): ReactElement {
   const { round, preview } = props;
   const { hole } = preview.holeScore;
   const [caption, score] = selectStanding(props);
-  const upcomingPressNotes = describeNewPresses(round, score, hole + 1);
   return (
     <>
       <HoleResult holeScore={preview.holeScore} />
@@ -41,11 +39,7 @@ export function HoleOutcome(props: HoleOutcomeProps): ReactElement {
         caption={caption}
         bets={score.bets}
         currentHole={hole}
-        pressNotes={
-          upcomingPressNotes.length > 0
-            ? upcomingPressNotes
-            : describeNewPresses(round, score, hole)
-        }
+        getPressNote={(competition) => describeNewPress(round, score, competition, hole)}
         flag={describeFinalPressFlag(round, score)}
       />
     </>

@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { unlockButtons } from '../../lib/doubleTapGuard';
+import { unlockControls } from '../../lib/doubleTapGuard';
 import { createStyleHook, RADIUS, SIZES } from '../../lib/theme';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -22,13 +22,14 @@ export function StepperButton({
 
   function handlePress(): void {
     // A button press that follows a stepper press cannot be the second half of a double tap.
-    unlockButtons();
+    unlockControls();
     onPress();
     void impactAsync(ImpactFeedbackStyle.Light);
   }
 
   return (
     <Touchable
+      isRepeatable
       aria-label={label}
       disabled={isDisabled}
       onPress={handlePress}

@@ -24,7 +24,11 @@ export function ShareLinkItem({ roundId, onNavigate }: ShareLinkItemProps): Reac
     return (
       <ListItem
         title="Share live link"
-        description="This round is not live. Join a group and turn on Live sharing in Settings."
+        description={
+          upload
+            ? 'The live service refused this round. Check Settings.'
+            : 'This round is not live. Join a group and turn on Live sharing in Settings.'
+        }
         onPress={() => {
           onNavigate();
           router.dismissTo('/settings');

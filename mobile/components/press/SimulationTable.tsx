@@ -108,10 +108,10 @@ export function SimulationTable({ outcomes }: { outcomes: readonly PressOutcome[
 }
 
 const styles = StyleSheet.create({
-  table: { paddingRight: SPACING.xs },
+  table: { gap: SPACING.xs, paddingRight: SPACING.xs },
   row: { flexDirection: 'row' },
   heading: { alignItems: 'flex-end' },
-  outcome: { alignItems: 'center', minHeight: 38 },
+  outcome: { alignItems: 'center', minHeight: 36 },
   pair: { width: 104, marginLeft: SPACING.sm, rowGap: SPACING.xs },
   compactAmount: { fontSize: 12 },
 });

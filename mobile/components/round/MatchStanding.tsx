@@ -43,7 +43,7 @@ export function MatchStanding({ teamLabels, bets }: MatchStandingProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  names: { alignItems: 'flex-start' },
+  names: { alignItems: 'flex-start', marginTop: 4 },
   A: { textAlign: 'left' },
   B: { textAlign: 'right' },
 });

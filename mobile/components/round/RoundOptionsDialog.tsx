@@ -14,11 +14,11 @@ function EndPreview({ round, status }: { round: Round; status: EndStatus }): Rea
   const lostLeads = status === 'finished' ? listOpenLeads(scoreRound(round)) : [];
   return (
     <>
-      <ResultCard round={endedRound} score={scoreRound(endedRound)} />
       <AppText variant="caption" color="muted">
         Hole {round.gross.length + 1} is not saved, so it does not count. An ended round cannot be
         resumed.
       </AppText>
+      <ResultCard round={endedRound} score={scoreRound(endedRound)} />
       {lostLeads.length > 0 && <SectionLabel title="Leads that would be lost" />}
       {lostLeads.map((lead) => (
         <AppText key={lead}>{lead}</AppText>

@@ -1,7 +1,12 @@
-import { buildStatusLines, type BetStatus, type StatusItem } from '@backmarker/core';
+import {
+  buildStatusLines,
+  type BetStatus,
+  type Competition,
+  type StatusItem,
+} from '@backmarker/core';
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getTeamColor } from '../../lib/palette';
+import { getTeamColor, type ColorRole } from '../../lib/palette';
 import { SIZES, SPACING } from '../../lib/theme';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -13,8 +18,8 @@ interface StatusLinesProps {
   caption?: string;
   bets: readonly BetStatus[];
   currentHole: number;
-  /** Why presses are opening. They come first, so that many bets cannot push them out of view. */
-  pressNotes?: readonly string[];
+  /** Says why a press has just opened in `competition`. */
+  getPressNote?: (competition: Competition) => string | null;
   flag?: string | null;
 }
 
@@ -35,11 +40,20 @@ function Line({ items }: { items: readonly StatusItem[] }): ReactElement {
   );
 }
 
+function Note({ text, color }: { text?: string | null; color: ColorRole }): ReactElement | null {
+  if (!text) return null;
+  return (
+    <AppText variant="captionBold" color={color}>
+      {text}
+    </AppText>
+  );
+}
+
 export function StatusLines({
   caption,
   bets,
   currentHole,
-  pressNotes = [],
+  getPressNote,
   flag,
 }: StatusLinesProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -52,27 +66,17 @@ export function StatusLines({
           {caption}
         </AppText>
       ) : null}
-      {pressNotes.length > 0 && (
-        <>
-          <AppText variant="captionBold" color="accent">
-            {pressNotes.join('\n')}
-          </AppText>
-          <Divider />
-        </>
-      )}
       {lines.map((line, index) => (
         <Fragment key={line.competition}>
           {index > 0 && <Divider />}
           <Line items={isExpanded ? line.items : line.condensedItems} />
-          {flag && line.competition === 'match' ? (
-            <AppText variant="captionBold" color="lost">
-              {flag}
-            </AppText>
-          ) : null}
+          <Note text={getPressNote?.(line.competition)} color="accent" />
+          {line.competition === 'match' && <Note text={flag} color="lost" />}
         </Fragment>
       ))}
       {isExpandable && (
         <Touchable
+          isRepeatable
           aria-expanded={isExpanded}
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.toggle}

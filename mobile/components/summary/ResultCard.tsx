@@ -32,9 +32,11 @@ export function ResultCard({ round, score }: ResultCardProps): ReactElement {
         )}
         {outcome}
       </AppText>
-      <AppText color="muted" isCentered>
-        {payments.join('\n')}
-      </AppText>
+      {payments.map((payment, index) => (
+        <AppText key={index} color="muted" isCentered>
+          {payment}
+        </AppText>
+      ))}
       <PlayerFigures
         players={round.players}
         label="Settlement"

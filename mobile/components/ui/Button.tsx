@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { doubleTapGuard, lockButtons } from '../../lib/doubleTapGuard';
+import { doubleTapGuard } from '../../lib/doubleTapGuard';
 import type { ColorRole } from '../../lib/palette';
 import { createStyleHook, RADIUS, SIZES, SPACING } from '../../lib/theme';
 import { AppText } from './AppText';
@@ -23,7 +23,7 @@ interface ButtonProps {
   isRepeatable?: boolean;
 }
 
-/** Place it in a `ButtonRow`, whose width it shares. */
+/** Shares the width of a `ButtonRow`. It obeys every double-tap lock, even if already mounted. */
 export function Button({
   label,
   onPress,
@@ -32,19 +32,15 @@ export function Button({
   isRepeatable = false,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const isLocked = useStore(doubleTapGuard, (guard) => guard.isLocked && !isRepeatable);
-
-  function handlePress(): void {
-    lockButtons();
-    onPress();
-  }
+  const isLocked = useStore(doubleTapGuard, (guard) => guard.lockId !== null && !isRepeatable);
 
   return (
     <Touchable
       disabled={isDisabled || isLocked}
       // Otherwise `disabled` changes the tab index of the focused button, which forces a layout.
       tabIndex={0}
-      onPress={handlePress}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={[styles.button, styles[variant], isDisabled && styles.disabled]}
     >
       <AppText variant="bodyBold" color={LABEL_COLORS[variant]} isCentered>

@@ -26,6 +26,7 @@ export function Choice({
   const styles = useStyles();
   return (
     <Touchable
+      isRepeatable
       role={role}
       aria-label={label}
       aria-checked={isSelected}

@@ -1,10 +1,10 @@
-import { useLayoutEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { lockButtons } from '../../lib/doubleTapGuard';
 import { createStyleHook, RADIUS, SIZES, SPACING } from '../../lib/theme';
 import { AppText } from './AppText';
 import { ButtonRow } from './ButtonRow';
+import { Touchable } from './Touchable';
 
 interface DialogProps extends PropsWithChildren {
   title: string;
@@ -16,8 +16,6 @@ interface DialogProps extends PropsWithChildren {
 /** A bottom sheet, open while mounted. */
 export function Dialog({ title, actions, onClose, children }: DialogProps): ReactElement {
   const styles = useStyles();
-  // The buttons can appear under the second tap of the double tap that opened this step.
-  useLayoutEffect(() => lockButtons(), [title]);
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -28,7 +26,7 @@ export function Dialog({ title, actions, onClose, children }: DialogProps): Reac
       onRequestClose={onClose}
     >
       <View style={[styles.overlay, { paddingTop: insets.top + SPACING.xl }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}

@@ -11,14 +11,15 @@ interface TabHeaderProps {
 }
 
 interface HeaderProps extends TabHeaderProps {
+  onBack?: () => void;
   /** An `IconButton` for the trailing corner. */
   action?: ReactNode;
 }
 
-export function Header({ title, subtitle, action }: HeaderProps): ReactElement {
+export function Header({ title, subtitle, onBack, action }: HeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <IconButton icon="chevron-back" label="Back" onPress={() => router.back()} />
+      <IconButton icon="chevron-back" label="Back" onPress={onBack ?? (() => router.back())} />
       <View style={styles.titles}>
         <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3} isCentered>
           {title}

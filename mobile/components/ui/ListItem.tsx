@@ -11,6 +11,7 @@ interface ListItemProps extends AccessibilityProps {
   description?: string;
   icon?: IconName;
   isHighlighted?: boolean;
+  isRepeatable?: boolean;
   onPress: () => void;
 }
 
@@ -49,6 +50,7 @@ export function OptionItem({ isSelected, ...itemProps }: OptionItemProps): React
   return (
     <ListItem
       role="radio"
+      isRepeatable
       aria-checked={isSelected}
       icon={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
       isHighlighted={isSelected}
