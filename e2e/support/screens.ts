@@ -89,6 +89,7 @@ async function visitRoundInProgress(device: Device, { results, setup }: Scenario
   await device.openRound(createSampleRound(results.slice(0, 11), setup), { settings });
   await device.page.getByRole('button', { name: 'Decrease' }).nth(1).tap();
   await device.expectText(/^Live$/);
+  await device.expectStatus('If this hole is saved');
   await visit('hole');
   await device.tapControl('Round menu');
   await visit('menu');
@@ -100,6 +101,7 @@ async function visitRoundInProgress(device: Device, { results, setup }: Scenario
   await device.page.getByRole('button', { name: 'Increase' }).first().tap();
   await visit('correction');
   await device.tapControl('Back');
+  await device.expectHeading('Save your changes?');
   await visit('unsaved-changes');
   await device.tapControl('Save');
   await device.expectHeading('Hole 12');
