@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createSampleId, createSampleRound } from '../dev/sampleData';
+import { Device } from './support/device';
 import { expect, test } from './support/fixtures';
 
 /** Makes `localStorage[methodName]` throw from the next page load until `restoreStorage`. */
@@ -46,6 +47,22 @@ for (const methodName of ['key', 'getItem'] as const) {
     await expect(device.getControl(/^Resume round/i)).toContainText('Hole 3');
   });
 }
+
+test('a second tab does not overwrite the holes saved in the first', async ({
+  device,
+  context,
+  server,
+}) => {
+  const round = createSampleRound('AH');
+  await device.openRound(round);
+  const secondTab = new Device(await context.newPage(), server.url);
+  await secondTab.openPath(`/round/${round.id}`);
+  await device.tapControl('Next');
+  await secondTab.expectHeading('Hole 4');
+  await secondTab.stepScore('Ann', 1);
+  await device.page.reload();
+  await device.expectHeading('Hole 4');
+});
 
 test('a damaged round is reported in History, and the others open', async ({ device }) => {
   await device.seedStorage(

@@ -22,6 +22,8 @@ export interface SharingService {
 /** Everything outside the app. Each entry point passes its own implementations to `AppRoot`. */
 export interface AppServices {
   readonly storage: KeyValueStorage;
+  /** Calls `listener` when another instance of the app writes `key`. Returns `unsubscribe`. */
+  readonly subscribeToExternalWrites: (listener: (key: string) => void) => () => void;
   readonly live: LiveService;
   readonly sharing: SharingService;
   readonly getRandomBytes: (byteCount: number) => Uint8Array;

@@ -23,7 +23,7 @@ export function HoleResult({ holeScore }: { holeScore: HoleScore }): ReactElemen
         color="teamA"
         maxFontSizeMultiplier={1.4}
         isFlexible
-      >{`A best net ${teamBest.A}`}</AppText>
+      >{`A best net\u00A0${teamBest.A}`}</AppText>
       <Pill text={result} team={getWinningTeam(winner)} />
       <AppText
         variant="captionBold"
@@ -31,7 +31,7 @@ export function HoleResult({ holeScore }: { holeScore: HoleScore }): ReactElemen
         maxFontSizeMultiplier={1.4}
         isFlexible
         style={styles.trailing}
-      >{`B best net ${teamBest.B}`}</AppText>
+      >{`B best net\u00A0${teamBest.B}`}</AppText>
     </LiveRegion>
   );
 }

@@ -3,6 +3,9 @@ import type { AppServices } from '../services';
 import { openStores } from '../stores/openStores';
 import type { App } from './useApp';
 
+/** Excludes the records that start-up itself writes, or two instances would reopen each other. */
+const USER_DATA_KEY = /(^|\/)(round|player|course|settings)\//;
+
 export type Startup =
   | { readonly status: 'loading' }
   | { readonly status: 'ready'; readonly app: App }
@@ -35,7 +38,13 @@ async function runStartup(
 
 export function useStartup(services: AppServices): Startup {
   const [startup, setStartup] = useState<Startup>({ status: 'loading' });
-  useEffect(() => void runStartup(services, setStartup), [services]);
+  useEffect(() => {
+    void runStartup(services, setStartup);
+    // Otherwise this instance's next write would replace the newer record with a stale one.
+    return services.subscribeToExternalWrites((key) => {
+      if (USER_DATA_KEY.test(key)) void runStartup(services, setStartup);
+    });
+  }, [services]);
   useEffect(
     () => (startup.status === 'ready' ? startup.app.startLiveSync() : undefined),
     [startup],

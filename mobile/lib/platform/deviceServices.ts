@@ -5,6 +5,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState, Share } from 'react-native';
 import { createLiveClient } from '../live/client';
 import type { AppServices } from '../services';
+import { subscribeToExternalWrites } from './externalWrites';
 import { shareHtmlFile } from './shareHtmlFile';
 
 async function shareText(text: string): Promise<void> {
@@ -35,6 +36,7 @@ function subscribeToConnectivity(listener: () => void): () => void {
 export function createDeviceServices(serverUrl: string): AppServices {
   return {
     storage: AsyncStorage,
+    subscribeToExternalWrites,
     live: createLiveClient(serverUrl),
     sharing: { shareHtmlFile, shareText, copyText },
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
