@@ -8,6 +8,7 @@ export * from './live/schema';
 export * from './live/snapshot';
 export * from './round/schema';
 export * from './round/transitions';
+export { findMatchBet } from './scoring/bets';
 export * from './scoring/finalPress';
 export * from './scoring/holes';
 export * from './scoring/scoreRound';

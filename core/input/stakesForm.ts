@@ -17,3 +17,7 @@ export const stakesFormSchema = z.object({
 
 export type StakesFormInput = z.input<typeof stakesFormSchema>;
 export type Stakes = z.output<typeof stakesFormSchema>;
+
+export function createStakesFormInput({ stake, pressTrigger }: Stakes): StakesFormInput {
+  return { stake: String(stake), pressTrigger };
+}

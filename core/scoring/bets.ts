@@ -5,6 +5,7 @@ import {
   HOLES_PER_HALF,
   type Bet,
   type BetResult,
+  type BetStatus,
   type Competition,
   type HoleWinner,
   type Mode,
@@ -35,6 +36,11 @@ export function scoreBets(round: RoundInput, winners: readonly HoleWinner[]): Be
     }
   }
   return bets;
+}
+
+/** The main bet of the Match competition. */
+export function findMatchBet(bets: readonly BetStatus[]): BetStatus | undefined {
+  return bets.find((bet) => bet.competition === 'match' && bet.kind === 'main');
 }
 
 function listBetTerms(

@@ -1,4 +1,4 @@
-import { getHoleStrokes } from './strokes';
+import { getFourBallStrokes } from './strokes';
 import { getLeadingTeam, mapFourBall } from './teams';
 import type { CourseHole, FourBall, HoleScore, HoleWinner, RoundInput } from './types';
 
@@ -16,7 +16,7 @@ export function scoreHole(
   gross: FourBall<number>,
 ): HoleScore {
   const { strokeIndex } = getCourseHole(course, hole);
-  const strokes = mapFourBall(allowances, (allowance) => getHoleStrokes(allowance, strokeIndex));
+  const strokes = getFourBallStrokes(allowances, strokeIndex);
   const net = mapFourBall(gross, (score, playerIndex) => score - strokes[playerIndex]);
   const teamBest = { A: Math.min(net[0], net[1]), B: Math.min(net[2], net[3]) };
   const winner = getLeadingTeam(teamBest.B - teamBest.A) ?? 'halved';

@@ -1,4 +1,4 @@
-import { getHoleStrokes } from './strokes';
+import { getFourBallStrokes } from './strokes';
 import { mapFourBall, PLAYER_INDEXES } from './teams';
 import {
   HOLES_PER_HALF,
@@ -48,7 +48,7 @@ export function buildScorecard(round: RoundInput, score: RoundScore): Scorecard 
     hole: index + 1,
     par,
     strokeIndex,
-    strokes: mapFourBall(score.allowances, (allowance) => getHoleStrokes(allowance, strokeIndex)),
+    strokes: getFourBallStrokes(score.allowances, strokeIndex),
     score: score.holes[index] ?? null,
   }));
   const [frontNine, backNine] = splitHalves(holes);

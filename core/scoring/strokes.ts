@@ -17,3 +17,10 @@ export function getHoleStrokes(allowance: number, strokeIndex: number): number {
   const strokesOnEveryHole = Math.floor(allowance / HOLE_COUNT);
   return strokesOnEveryHole + (strokeIndex <= allowance % HOLE_COUNT ? 1 : 0);
 }
+
+export function getFourBallStrokes(
+  allowances: FourBall<number>,
+  strokeIndex: number,
+): FourBall<number> {
+  return mapFourBall(allowances, (allowance) => getHoleStrokes(allowance, strokeIndex));
+}

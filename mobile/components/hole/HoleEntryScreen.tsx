@@ -34,13 +34,11 @@ export function HoleEntryScreen({ round, score }: HoleEntryScreenProps): ReactEl
         <>
           <Button
             label="Previous"
-
             isDisabled={hole === 1}
             onPress={() => router.navigate(`/round/${roundId}/hole/${hole - 1}`)}
           />
           <Button
             label="Scorecard"
-
             onPress={() => router.navigate(`/round/${roundId}/scorecard`)}
           />
           <Button label="Next" variant="primary" onPress={() => rounds.saveHole(roundId, hole)} />

@@ -1,4 +1,4 @@
-import { formatToPar, LIMITS, type PlayerIndex } from '@backmarker/core';
+import { formatCount, formatToPar, LIMITS, type PlayerIndex } from '@backmarker/core';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -53,7 +53,13 @@ export const ScoreStepper = memo(function ScoreStepper({
             color="muted"
             maxFontSizeMultiplier={1.4}
           >{`net ${net}`}</AppText>
-          <StrokeDots playerLabel={label} strokeCount={strokeCount} size="large" />
+          <StrokeDots
+            accessible
+            role="img"
+            aria-label={`${label} gets ${formatCount(strokeCount, 'stroke')}`}
+            strokeCount={strokeCount}
+            size="large"
+          />
         </Row>
       </RowBody>
       <StepperButton

@@ -1,28 +1,22 @@
-import { formatCount } from '@backmarker/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { createStyleHook } from '../../lib/theme';
 
-interface StrokeDotsProps {
-  playerLabel: string;
+interface StrokeDotsProps extends ViewProps {
   strokeCount: number;
   size: 'small' | 'large';
 }
 
 export function StrokeDots({
-  playerLabel,
   strokeCount,
   size,
+  style,
+  ...viewProps
 }: StrokeDotsProps): ReactElement | null {
   const styles = useStyles();
   if (strokeCount === 0) return null;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${playerLabel} gets ${formatCount(strokeCount, 'stroke')}`}
-      style={styles.dots}
-    >
+    <View style={[styles.dots, style]} {...viewProps}>
       {Array.from({ length: strokeCount }, (_, index) => (
         <View key={index} style={[styles.dot, styles[size]]} />
       ))}

@@ -1,14 +1,13 @@
 import {
   describeHoleStrokes,
+  findMatchBet,
   formatCount,
   getCourseHole,
-  getHoleStrokes,
+  getFourBallStrokes,
   getPlayerLabels,
   getTeamLabels,
-  countHolesUpA,
   HOLE_COUNT,
   LIMITS,
-  mapFourBall,
   PRESS_OFFER_HOLE,
   simulateFinalPress,
   type Round,
@@ -38,7 +37,7 @@ interface PressOfferScreenProps {
 
 function describeLastHole(round: Round, { allowances }: RoundScore): string {
   const { par, strokeIndex } = getCourseHole(round.course, HOLE_COUNT);
-  const strokes = mapFourBall(allowances, (allowance) => getHoleStrokes(allowance, strokeIndex));
+  const strokes = getFourBallStrokes(allowances, strokeIndex);
   const receivers = describeHoleStrokes(getPlayerLabels(round.players), strokes);
   return `Hole ${HOLE_COUNT}: par ${par}, stroke index ${strokeIndex}. ${receivers}`;
 }
@@ -47,8 +46,7 @@ export function PressOfferScreen({ round, score, team }: PressOfferScreenProps):
   const { rounds } = useApp();
   const [count, setCount] = useState(1);
   const teamLabels = getTeamLabels(round.players);
-  const winners = score.holes.map((hole) => hole.winner);
-  const holesDown = Math.abs(countHolesUpA(winners, 1, PRESS_OFFER_HOLE));
+  const holesDown = Math.abs(findMatchBet(score.bets)?.holesUpA ?? 0);
 
   return (
     <Screen

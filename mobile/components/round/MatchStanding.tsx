@@ -1,4 +1,11 @@
-import { formatBetStatus, getBetLeader, TEAMS, type BetStatus, type Team } from '@backmarker/core';
+import {
+  findMatchBet,
+  formatBetStatus,
+  getBetLeader,
+  TEAMS,
+  type BetStatus,
+  type Team,
+} from '@backmarker/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../ui/AppText';
@@ -12,7 +19,7 @@ export interface MatchStandingProps {
 
 /** The two teams, either side of the main Match's status. */
 export function MatchStanding({ teamLabels, bets }: MatchStandingProps): ReactElement {
-  const match = bets.find((bet) => bet.competition === 'match' && bet.kind === 'main');
+  const match = findMatchBet(bets);
   return (
     <View>
       <Row>

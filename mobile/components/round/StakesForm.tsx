@@ -1,4 +1,4 @@
-import { stakesFormSchema, type Stakes } from '@backmarker/core';
+import { createStakesFormInput, stakesFormSchema, type Stakes } from '@backmarker/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -12,13 +12,10 @@ interface StakesFormProps extends FormProps<Stakes> {
   stakes: Stakes;
 }
 
-export function StakesForm({
-  stakes: { stake, pressTrigger },
-  ...formProps
-}: StakesFormProps): ReactElement {
+export function StakesForm({ stakes, ...formProps }: StakesFormProps): ReactElement {
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { stakes: { stake: String(stake), pressTrigger } },
+    defaultValues: { stakes: createStakesFormInput(stakes) },
   });
   const { field } = useController({ control: form.control, name: 'stakes' });
   return (

@@ -50,13 +50,12 @@ const RINGS: Record<GrossClass, [Ring, Ring]> = {
 };
 
 interface GrossCellProps {
-  playerLabel: string;
   gross: number | undefined;
   par: number;
   strokeCount: number;
 }
 
-export function GrossCell({ playerLabel, gross, par, strokeCount }: GrossCellProps): ReactElement {
+export function GrossCell({ gross, par, strokeCount }: GrossCellProps): ReactElement {
   const styles = useStyles();
   const [outerRing, innerRing] = RINGS[classifyGross(gross ?? par, par)];
   return (
@@ -70,11 +69,7 @@ export function GrossCell({ playerLabel, gross, par, strokeCount }: GrossCellPro
       >
         {gross}
       </AppText>
-      {strokeCount > 0 && (
-        <View aria-hidden style={styles.dots}>
-          <StrokeDots playerLabel={playerLabel} strokeCount={strokeCount} size="small" />
-        </View>
-      )}
+      <StrokeDots strokeCount={strokeCount} size="small" style={styles.dots} />
     </View>
   );
 }

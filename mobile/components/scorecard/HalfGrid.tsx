@@ -49,14 +49,8 @@ function HoleColumn({ hole, labels, onPress }: HoleColumnProps): ReactElement {
       <TextCell row="detail" text={hole.hole} color="accent" isBold />
       <TextCell row="detail" text={par} />
       <TextCell row="detail" text={strokeIndex} />
-      {mapFourBall(labels, (label, index) => (
-        <GrossCell
-          key={index}
-          playerLabel={label}
-          gross={score?.gross[index]}
-          par={par}
-          strokeCount={strokes[index]}
-        />
+      {mapFourBall(strokes, (strokeCount, index) => (
+        <GrossCell key={index} gross={score?.gross[index]} par={par} strokeCount={strokeCount} />
       ))}
       <TextCell
         row="detail"

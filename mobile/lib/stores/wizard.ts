@@ -1,4 +1,5 @@
 import {
+  createStakesFormInput,
   formatCount,
   getOpponent,
   getTeamValues,
@@ -124,6 +125,6 @@ export function copyRoundChoices(round: Round): WizardState {
     courseId: round.course.id,
     mode: round.mode,
     teams: { A: listPlayerIds('A'), B: listPlayerIds('B') },
-    stakes: { stake: String(round.stake), pressTrigger: round.pressTrigger },
+    stakes: createStakesFormInput(round),
   };
 }
