@@ -140,7 +140,7 @@ const styles = StyleSheet.create({
   card: { marginHorizontal: -SPACING.sm, padding: 0, overflow: 'hidden' },
   // Hides the first row's top border behind the card's own.
   grid: { flexDirection: 'row', marginTop: -1 },
-  nameColumn: { width: 58 },
+  nameColumn: { width: 62 },
   holeColumn: { flex: 1 },
   totalColumn: { flex: 1.25 },
 });
